@@ -1,0 +1,161 @@
+import { z } from 'zod/v3';
+
+import type { ServerDomain, ShortLink, TagSummary } from '../../types/links';
+import type { RedirectRule } from '../../types/redirectRules';
+import type { Page } from '../../types/shlinkClient';
+import type { Visit, VisitTotals } from '../../types/visits';
+
+export type ResponseSchema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
+
+const UNKNOWN_CREATION_DATE = '1970-01-01T00:00:00Z';
+
+const countSchema = z.number().int().nonnegative();
+const dateSchema = z.string().refine(value => !Number.isNaN(Date.parse(value)));
+const optionalDateSchema = dateSchema.nullable().catch(null);
+const optionalTextSchema = z
+  .string()
+  .nullable()
+  .catch(null)
+  .transform(text => (text?.trim() ? text : null));
+
+const visitTotalsSchema = z
+  .object({ total: countSchema, bots: countSchema.catch(0) })
+  .transform(({ total, bots }): VisitTotals => ({ total, human: Math.max(total - bots, 0), bot: bots }));
+const optionalVisitTotalsSchema = visitTotalsSchema.catch({ total: 0, human: 0, bot: 0 });
+
+/** PHP encodes a numeric tag as a number in some responses. */
+const tagNameSchema = z.union([z.string(), z.number().transform(String)]);
+
+function parseValidItems<Item>(itemSchema: ResponseSchema<Item>, items: unknown[]): Item[] {
+  return items.flatMap(item => {
+    const result = itemSchema.safeParse(item);
+    return result.success ? [result.data] : [];
+  });
+}
+
+/** After Shlink removes a duplicate from a write's tags, it encodes the rest as an object with index keys. */
+const tagNamesSchema = z
+  .union([z.array(z.unknown()), z.record(z.unknown())])
+  .catch([])
+  .transform(tags => parseValidItems(tagNameSchema, Object.values(tags)));
+
+/** An invalid record is skipped, so that it does not hide the rest of its page. */
+function createPageSchema<Item>(itemSchema: ResponseSchema<Item>): ResponseSchema<Page<Item>> {
+  return z
+    .object({
+      data: z.custom<unknown[]>(Array.isArray),
+      pagination: z.object({ currentPage: countSchema, pagesCount: countSchema, totalItems: countSchema }),
+    })
+    .transform(({ data, pagination }) => ({
+      items: parseValidItems(itemSchema, data),
+      page: pagination.currentPage,
+      pageCount: pagination.pagesCount,
+      totalItemCount: pagination.totalItems,
+    }));
+}
+
+/** Only the three fields that identify a link are required. */
+export const linkSchema = z
+  .object({
+    shortCode: z.string(),
+    domain: z.string().min(1).nullable().default(null),
+    shortUrl: z.string().min(1),
+    longUrl: z.string().catch(''),
+    title: optionalTextSchema,
+    tags: tagNamesSchema,
+    dateCreated: dateSchema.catch(UNKNOWN_CREATION_DATE),
+    forwardQuery: z.boolean().catch(true),
+    crawlable: z.boolean().catch(false),
+    meta: z
+      .object({
+        validSince: optionalDateSchema,
+        validUntil: optionalDateSchema,
+        maxVisits: z.number().nullable().catch(null),
+      })
+      .catch({ validSince: null, validUntil: null, maxVisits: null }),
+    visitsSummary: optionalVisitTotalsSchema,
+  })
+  .transform(({ meta, visitsSummary, ...fields }): ShortLink => ({
+    ...fields,
+    ...meta,
+    totalVisits: visitsSummary.total,
+    humanVisits: visitsSummary.human,
+    botVisits: visitsSummary.bot,
+  }));
+
+const visitSchema = z
+  .object({
+    date: dateSchema,
+    potentialBot: z.boolean().catch(false),
+    referer: z.string().catch(''),
+    userAgent: z.string().catch(''),
+    visitLocation: z.object({ countryName: optionalTextSchema }).nullish().catch(null),
+    visitedUrl: z.string().nullish().catch(null),
+  })
+  .transform((visit): Visit => ({
+    date: visit.date,
+    isBot: visit.potentialBot,
+    referrer: visit.referer,
+    userAgent: visit.userAgent,
+    countryName: visit.visitLocation?.countryName ?? null,
+    visitedUrl: visit.visitedUrl ?? null,
+  }));
+
+const tagSummarySchema = z
+  .object({
+    tag: tagNameSchema,
+    shortUrlsCount: countSchema.catch(0),
+    visitsSummary: optionalVisitTotalsSchema,
+  })
+  .transform(({ tag, shortUrlsCount, visitsSummary }): TagSummary => ({
+    tag,
+    linkCount: shortUrlsCount,
+    totalVisits: visitsSummary.total,
+  }));
+
+const domainSchema = z
+  .object({ domain: z.string(), isDefault: z.boolean() })
+  .transform(({ domain, isDefault }): ServerDomain => ({ authority: domain, isDefault }));
+
+/** An invalid rule fails the whole response: saving replaces all rules, and would delete a skipped one. */
+const redirectRuleSchema = z.object({
+  longUrl: z.string(),
+  priority: z.number(),
+  conditions: z.array(
+    z.object({
+      type: z.string(),
+      matchKey: z.string().nullable().default(null),
+      matchValue: z.string().nullable().default(null),
+    }),
+  ),
+});
+
+export const healthResponseSchema = z.object({ status: z.enum(['pass', 'fail']), version: z.string() });
+
+export const linkPageResponseSchema = z
+  .object({ shortUrls: createPageSchema(linkSchema) })
+  .transform(body => body.shortUrls);
+
+export const visitPageResponseSchema = z
+  .object({ visits: createPageSchema(visitSchema) })
+  .transform(body => body.visits);
+
+export const tagPageResponseSchema = z
+  .object({ tags: createPageSchema(tagSummarySchema) })
+  .transform(body => body.tags);
+
+export const domainsResponseSchema = z
+  .object({ domains: z.object({ data: z.array(z.unknown()) }) })
+  .transform(body => parseValidItems(domainSchema, body.domains.data));
+
+export const visitTotalsResponseSchema = z
+  .object({ visits: z.object({ nonOrphanVisits: visitTotalsSchema }) })
+  .transform(body => body.visits.nonOrphanVisits);
+
+export const redirectRulesResponseSchema = z
+  .object({ redirectRules: z.array(redirectRuleSchema) })
+  .transform(({ redirectRules }): RedirectRule[] =>
+    redirectRules
+      .sort((first, second) => first.priority - second.priority)
+      .map(({ longUrl, conditions }) => ({ longUrl, conditions })),
+  );
