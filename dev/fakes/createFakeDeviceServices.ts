@@ -1,5 +1,3 @@
-import { v4 as createUuid } from 'uuid';
-
 import { version as appVersion } from '../../package.json';
 import type { DeviceServices } from '../../src/types/deviceServices';
 import type { ColorScheme } from '../../src/types/settings';
@@ -54,6 +52,12 @@ export interface FakeDeviceServices extends DeviceServices {
   stopAfterWrites: (writeCount: number) => void;
 }
 
+/** Random rather than sequential, so that identifiers stay unique across a relaunch. */
+function createUuid(): string {
+  const node = Math.floor(Math.random() * 16 ** 12).toString(16);
+  return `00000000-0000-4000-8000-${node.padStart(12, '0')}`;
+}
+
 export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeDeviceServices {
   const storedEntries = options.storedEntries ?? {
     secure: new Map<string, string>(),
@@ -77,7 +81,7 @@ export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeD
     locale: createFakeLocale(options.languageTags),
     appearance: createFakeAppearance(options.colorScheme),
     appVersion,
-    createUuid: () => createUuid(),
+    createUuid,
     DateTimePicker: FakeDateTimePicker,
     storedEntries,
     stopAfterWrites: writeLimit.stopAfterWrites,
