@@ -1,0 +1,101 @@
+import { StyleSheet, View } from 'react-native';
+
+import { metrics } from '../../styles/metrics';
+import { spacingScale } from '../../styles/spacingScale';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { PressableOpacity } from './PressableOpacity';
+
+export interface GroupRowProps {
+  label: string;
+  icon?: IconName;
+  caption?: string;
+  value?: string;
+  trailing?: React.ReactNode;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  tone?: 'accent' | 'danger';
+  isDisabled?: boolean;
+  accessibilityLabel?: string;
+}
+
+export function GroupRow({
+  label,
+  icon,
+  caption,
+  value,
+  trailing,
+  onPress,
+  hasChevron = false,
+  tone,
+  isDisabled = false,
+  accessibilityLabel,
+}: GroupRowProps): React.JSX.Element {
+  const rowStyle = [styles.row, isDisabled && styles.disabled];
+  const content = (
+    <>
+      {icon && <Icon name={icon} color={tone ?? 'textMuted'} />}
+      <View style={styles.texts}>
+        <View style={styles.labels}>
+          <AppText variant={tone ? 'bodyStrong' : 'body'} color={tone}>
+            {label}
+          </AppText>
+          {caption ? (
+            <AppText variant="caption" color="textMuted">
+              {caption}
+            </AppText>
+          ) : null}
+        </View>
+        {value ? (
+          <AppText color="textMuted" style={styles.value}>
+            {value}
+          </AppText>
+        ) : null}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" size={16} color="textMuted" />}
+    </>
+  );
+
+  if (!onPress) {
+    // Grouping would hide a control in `trailing` from the screen reader.
+    return (
+      <View accessible={!trailing} aria-label={accessibilityLabel} style={rowStyle}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <PressableOpacity
+      aria-label={accessibilityLabel}
+      disabled={isDisabled}
+      onPress={onPress}
+      style={rowStyle}
+    >
+      {content}
+    </PressableOpacity>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: metrics.rowHeight,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.md,
+    paddingHorizontal: 14,
+  },
+  // A value that does not fit beside the label moves below it.
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacingScale.md,
+    paddingVertical: spacingScale.md,
+  },
+  labels: { maxWidth: '100%', gap: 2 },
+  value: { maxWidth: '100%' },
+  disabled: { opacity: metrics.disabledOpacity },
+});

@@ -1,0 +1,21 @@
+import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
+
+import { useAppearance } from '../../contexts/AppearanceContext';
+import { cornerRadius } from '../../styles/cornerRadius';
+
+interface SkeletonProps {
+  width?: DimensionValue;
+  height?: number;
+  radius?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Skeleton({
+  width = '100%',
+  height = 13,
+  radius = cornerRadius.full,
+  style,
+}: SkeletonProps): React.JSX.Element {
+  const { palette } = useAppearance();
+  return <View style={[{ width, height, borderRadius: radius, backgroundColor: palette.surface }, style]} />;
+}

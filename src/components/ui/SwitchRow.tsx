@@ -1,0 +1,34 @@
+import { Switch, View } from 'react-native';
+
+import { useAppearance } from '../../contexts/AppearanceContext';
+import { palettes } from '../../styles/palette';
+import { GroupRow, type GroupRowProps } from './GroupRow';
+
+interface SwitchRowProps extends Pick<GroupRowProps, 'label' | 'icon' | 'caption' | 'isDisabled'> {
+  value: boolean;
+  onValueChange: (value: boolean) => void;
+}
+
+export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps): React.JSX.Element {
+  const { palette } = useAppearance();
+
+  return (
+    <GroupRow
+      {...rowProps}
+      trailing={
+        // The wrapper centers the switch, which aligns itself to the top of a row on iOS.
+        <View>
+          <Switch
+            aria-label={rowProps.label}
+            value={value}
+            onValueChange={onValueChange}
+            disabled={rowProps.isDisabled}
+            trackColor={{ false: palette.neutral, true: palette.accent }}
+            thumbColor={palettes.light.background}
+            ios_backgroundColor={palette.neutral}
+          />
+        </View>
+      }
+    />
+  );
+}
