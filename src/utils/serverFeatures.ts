@@ -19,6 +19,8 @@ const FEATURE_MINIMUM_VERSIONS = {
   redirectRules: '4.0',
   missingLinkVisits: '4.0',
   domainFilter: '4.3',
+  /** The `device` values other than `android`, `ios` and `desktop`. */
+  extendedDeviceTypes: '4.5',
   ...CONDITION_MINIMUM_VERSIONS,
 };
 

@@ -31,6 +31,11 @@ function formatChangedDate(fieldName: string, value: string | null | undefined):
   return value === undefined ? undefined : (formatOptionalDate(fieldName, value) ?? null);
 }
 
+/** PHP treats `0` as empty, so Shlink would not filter. As a LIKE pattern, `0%` matches the same text. */
+function formatSearchTerm(searchTerm: string | undefined): string | undefined {
+  return searchTerm === '0' ? '0%' : omitBlank(searchTerm);
+}
+
 /** As a filter, the default domain's own host name matches no link. */
 function getDomainFilter(domain: ServerDomain): string {
   return domain.isDefault ? 'DEFAULT' : domain.authority;
@@ -48,7 +53,7 @@ function omitFalse(isEnabled: boolean | undefined): true | undefined {
 export function buildLinkPageQuery(request: LinkPageRequest): QueryParameters {
   return {
     ...buildPageQuery(request),
-    searchTerm: omitBlank(request.searchTerm),
+    searchTerm: formatSearchTerm(request.searchTerm),
     tags: request.tags,
     tagsMode: request.tags?.length ? request.tagsMode : undefined,
     domain: request.domain ? getDomainFilter(request.domain) : undefined,
