@@ -1,0 +1,90 @@
+import { VISIT_PAGE_SIZE, VISIT_REQUEST_CONCURRENCY } from '../../../constants/statistics';
+import type { DailyVisits, VisitSample } from '../../../types/statistics';
+import {
+  getLatestConsecutiveDays,
+  getVisitDay,
+  groupVisitsByDay,
+  sortByDay,
+  sumDailyVisits,
+} from '../../../utils/dailyVisits';
+import { getLocalDay, getLocalDayRange, getRecentRange, listLocalDays } from '../../../utils/localDays';
+import { countDailyVisits } from './countDailyVisits';
+import { countVisits, type VisitSource } from './countVisits';
+import { downloadRemainingVisits, downloadVisitSample, isSampleComplete } from './downloadVisits';
+
+/** Downloading this many visits takes as long as counting one day. See docs/performance.md. */
+const BREAK_EVEN_VISITS_PER_DAY = 150;
+
+export interface DailyVisitsRequest {
+  dayCount: number;
+  now: Date;
+  /** Days that had ended when an earlier load counted them, in the current time zone. */
+  cachedDays?: DailyVisits[];
+  onProgress?: (fraction: number) => void;
+  /** Receives the visits that the load has downloaded, unless the cache made a download unnecessary. */
+  onSample?: (sample: VisitSample) => void;
+}
+
+/** Returns the exact visits on each of the `dayCount` local days that end today, oldest first. */
+export async function loadDailyVisits(
+  source: VisitSource,
+  { dayCount, now, cachedDays = [], onProgress = () => undefined, onSample }: DailyVisitsRequest,
+): Promise<DailyVisits[]> {
+  const today = getLocalDay(now);
+  const days = listLocalDays(today, dayCount);
+  const cachedRun = getLatestConsecutiveDays(
+    cachedDays.filter(({ day }) => day !== today && days.includes(day)),
+  );
+  const validDays = (await shouldUseCachedRun(source, cachedRun)) ? cachedRun : [];
+  const pendingDays = days.filter(day => !validDays.some(entry => entry.day === day));
+
+  if (validDays.length > 0 && pendingDays.length <= VISIT_REQUEST_CONCURRENCY) {
+    const lowerBounds = groupVisitsByDay([], pendingDays);
+    return sortByDay([...validDays, ...(await countDailyVisits(source, { now, lowerBounds, onProgress }))]);
+  }
+
+  const firstPage = await downloadVisitSample(source, getRecentRange(now, dayCount));
+  const finishedDays = pendingDays.filter(day => day !== today);
+  const { olderDays, newerDays } = splitAtOldestVisit(finishedDays, firstPage);
+  const remainingCount = firstPage.totalCount - firstPage.visits.length;
+  const shouldDownload = remainingCount > 0 && remainingCount <= olderDays.length * BREAK_EVEN_VISITS_PER_DAY;
+  const sample = shouldDownload ? await downloadRemainingVisits(source, firstPage, onProgress) : firstPage;
+  onSample?.(sample);
+  if (isSampleComplete(sample)) {
+    return groupVisitsByDay(sample.visits, days);
+  }
+
+  // The unseen visits are most likely just before the first page, so the days after it come last.
+  const lowerBounds = groupVisitsByDay(sample.visits, [today, ...olderDays.reverse(), ...newerDays]);
+  const seenCount = sumDailyVisits([...validDays, ...lowerBounds.filter(({ day }) => day !== today)]);
+  const finishedRange = getRecentRange(now, dayCount - 1, 1);
+  const countedDays = await countDailyVisits(source, {
+    now,
+    lowerBounds,
+    countUnseenVisits: async () => (await countVisits(source, finishedRange)) - seenCount,
+    onProgress,
+  });
+  return sortByDay([...validDays, ...countedDays]);
+}
+
+/** Visits can be deleted or imported, so cached days are used only if the server still has their sum. */
+async function shouldUseCachedRun(source: VisitSource, cachedRun: DailyVisits[]): Promise<boolean> {
+  const firstEntry = cachedRun[0];
+  const cachedTotal = sumDailyVisits(cachedRun);
+  // Up to one page of visits is reloaded in a single request, which no validation can undercut.
+  if (!firstEntry || cachedTotal <= VISIT_PAGE_SIZE) {
+    return false;
+  }
+  const range = getLocalDayRange(firstEntry.day, cachedRun.at(-1)?.day);
+  return (await countVisits(source, range)) === cachedTotal;
+}
+
+/** The sample holds all visits of `newerDays`, unless an import has put visits out of date order. */
+function splitAtOldestVisit(
+  days: string[],
+  { visits }: VisitSample,
+): { olderDays: string[]; newerDays: string[] } {
+  const oldestVisit = visits.at(-1);
+  const oldestDay = oldestVisit ? getVisitDay(oldestVisit) : '';
+  return { olderDays: days.filter(day => day <= oldestDay), newerDays: days.filter(day => day > oldestDay) };
+}

@@ -1,0 +1,36 @@
+import type { DailyVisits } from '../types/statistics';
+import type { Visit } from '../types/visits';
+import { getLocalDay, shiftLocalDay } from './localDays';
+
+export function getVisitDay(visit: Visit): string {
+  return getLocalDay(new Date(visit.date));
+}
+
+/** Returns one entry for each of `days`, in their order. Visits on other days are ignored. */
+export function groupVisitsByDay(visits: Visit[], days: string[]): DailyVisits[] {
+  const entriesByDay = new Map(days.map(day => [day, { day, human: 0, bot: 0 }]));
+  for (const visit of visits) {
+    const entry = entriesByDay.get(getVisitDay(visit));
+    if (entry) {
+      entry[visit.isBot ? 'bot' : 'human'] += 1;
+    }
+  }
+  return [...entriesByDay.values()];
+}
+
+export function sumDailyVisits(entries: DailyVisits[]): number {
+  return entries.reduce((sum, { human, bot }) => sum + human + bot, 0);
+}
+
+export function sortByDay(entries: DailyVisits[]): DailyVisits[] {
+  return [...entries].sort((left, right) => (left.day < right.day ? -1 : 1));
+}
+
+/** Returns the entries after the last gap in the calendar, oldest first. */
+export function getLatestConsecutiveDays(entries: DailyVisits[]): DailyVisits[] {
+  const sortedEntries = sortByDay(entries);
+  const followsGap = sortedEntries.map(
+    ({ day }, index) => sortedEntries[index - 1]?.day !== shiftLocalDay(day, -1),
+  );
+  return sortedEntries.slice(followsGap.lastIndexOf(true));
+}
