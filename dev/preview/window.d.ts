@@ -1,0 +1,8 @@
+import type { FakeDeviceServices } from '../fakes/createFakeDeviceServices';
+
+declare global {
+  interface Window {
+    /** Lets the control panel and the browser tests drive the stand-ins. Set when the app has started. */
+    deviceServices?: FakeDeviceServices;
+  }
+}
