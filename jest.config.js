@@ -18,6 +18,7 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/tests'],
     testMatch: ['**/*.test.ts?(x)'],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setupJest.ts'],
     transformIgnorePatterns: [`node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`],
   };
 }

@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { getErrorMessage } from '../../localization/getErrorMessage';
+import { selectActiveServer, selectIsOffline } from '../../store/serversSlice';
+import { selectHasUnsavedChanges, syncRequested } from '../../store/sessionSlice';
+import type { ShlinkError } from '../../types/errors';
+import { NoticeBar } from '../ui/NoticeBar';
+
+interface ConnectionNoticeProps {
+  /** The failure of the screen's own request, shown unless the server's status explains it. */
+  error?: ShlinkError | null;
+  /** Replaces "Offline – showing saved copy" on a screen that shows no saved copy. */
+  offlineMessage?: string;
+}
+
+/** The bar above content that may be out of date. It renders nothing while all is well. */
+export function ConnectionNotice({ error, offlineMessage }: ConnectionNoticeProps): React.JSX.Element | null {
+  const { t } = useTranslation();
+  const dispatch = useAppDispatch();
+  const navigation = useRootNavigation();
+  const isOffline = useAppSelector(selectIsOffline);
+  const isUnauthorized = useAppSelector(state => selectActiveServer(state)?.status === 'unauthorized');
+  const hasUnsavedChanges = useAppSelector(selectHasUnsavedChanges);
+  const retryAction = { label: t('common.retry'), onPress: () => void dispatch(syncRequested()) };
+
+  if (isOffline) {
+    return (
+      <NoticeBar
+        icon="cloud-offline-outline"
+        message={offlineMessage ?? t('app.offline')}
+        action={retryAction}
+      />
+    );
+  }
+  if (isUnauthorized) {
+    return (
+      <NoticeBar
+        tone="danger"
+        icon="key-outline"
+        message={getErrorMessage(t, error?.kind === 'credentialsMissing' ? error : { kind: 'keyRejected' })}
+        action={{
+          label: t('app.openSettings'),
+          onPress: () => navigation.popTo('MainTabs', { screen: 'Settings' }),
+        }}
+      />
+    );
+  }
+  if (error) {
+    return (
+      <NoticeBar
+        tone="danger"
+        icon="alert-circle-outline"
+        message={getErrorMessage(t, error)}
+        action={retryAction}
+      />
+    );
+  }
+  return hasUnsavedChanges ? (
+    <NoticeBar tone="danger" icon="save-outline" message={t('app.storageWriteFailed')} action={retryAction} />
+  ) : null;
+}

@@ -1,0 +1,54 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useMemo } from 'react';
+
+import { useAppearance } from '../contexts/AppearanceContext';
+import { useAppSelector } from '../hooks/useAppStore';
+import { useServerSync } from '../hooks/useServerSync';
+import { CreateLinkScreen } from '../screens/CreateLinkScreen';
+import { EditLinkScreen } from '../screens/EditLinkScreen';
+import { LinkDetailScreen } from '../screens/LinkDetailScreen';
+import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { selectActiveServerId } from '../store/serversSlice';
+import { textStyles } from '../styles/textStyles';
+import type { RootStackParamList } from '../types/navigation';
+import { createNavigationTheme } from './createNavigationTheme';
+import { MainTabs } from './MainTabs';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+export function AppNavigator(): React.JSX.Element {
+  const { colorScheme, palette } = useAppearance();
+  const theme = useMemo(() => createNavigationTheme(colorScheme, palette), [colorScheme, palette]);
+  const serverId = useAppSelector(selectActiveServerId);
+  useServerSync();
+
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator
+        screenOptions={{
+          headerBackButtonDisplayMode: 'minimal',
+          headerTintColor: palette.accent,
+          headerTitleAlign: 'center',
+          headerTitleStyle: {
+            color: palette.text,
+            fontSize: textStyles.heading.fontSize,
+            fontWeight: textStyles.heading.fontWeight,
+          },
+        }}
+      >
+        {serverId === null ? (
+          <Stack.Screen name="Onboarding" component={OnboardingScreen} options={{ headerShown: false }} />
+        ) : (
+          // A new key removes every screen of the previous server from the stack.
+          <Stack.Group navigationKey={serverId}>
+            <Stack.Screen name="MainTabs" component={MainTabs} options={{ headerShown: false }} />
+            <Stack.Screen name="LinkDetail" component={LinkDetailScreen} />
+            <Stack.Screen name="CreateLink" component={CreateLinkScreen} />
+            <Stack.Screen name="EditLink" component={EditLinkScreen} />
+          </Stack.Group>
+        )}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

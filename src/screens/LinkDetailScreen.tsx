@@ -1,0 +1,5 @@
+import { View } from 'react-native';
+
+export function LinkDetailScreen(): React.JSX.Element {
+  return <View />;
+}

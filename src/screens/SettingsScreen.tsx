@@ -1,0 +1,5 @@
+import { View } from 'react-native';
+
+export function SettingsScreen(): React.JSX.Element {
+  return <View />;
+}

@@ -1,0 +1,62 @@
+import type { LinkChanges, LinkDraft, ShortLink } from '../../types/links';
+import type { ShlinkClient } from '../../types/shlinkClient';
+import { getLinkKey } from '../../utils/getLinkKey';
+
+/** The phone's clock may be ahead of the server's. */
+const CLOCK_SKEW_TOLERANCE_MS = 10 * 60 * 1000;
+const CANDIDATE_PAGE_SIZE = 500;
+
+/**
+ * Looks for the link that an unanswered create request committed, and applies the fields of `draft`,
+ * which the user may have edited since. Shlink's `findIfExists` is no substitute: it can return an
+ * expired link or one on another domain.
+ */
+export async function recoverCreatedLink(
+  client: ShlinkClient,
+  draft: LinkDraft,
+  attempt: { attemptedAt: string; existingKeys: string[] },
+): Promise<ShortLink | null> {
+  const { items } = await client.listLinks({
+    page: 1,
+    pageSize: CANDIDATE_PAGE_SIZE,
+    sort: 'newest',
+    createdSince: new Date(Date.parse(attempt.attemptedAt) - CLOCK_SKEW_TOLERANCE_MS),
+  });
+  const link = items.find(
+    item => matchesDraft(item, draft) && !attempt.existingKeys.includes(getLinkKey(item)),
+  );
+  if (!link) {
+    return null;
+  }
+  const changes = getMissingFields(link, draft);
+  return Object.keys(changes).length === 0 ? link : client.updateLink(link, changes);
+}
+
+function matchesDraft(link: ShortLink, { longUrl, domain, customSlug }: LinkDraft): boolean {
+  // A server in loose mode lowercases new slugs.
+  const hasSlug = !customSlug || link.shortCode.toLowerCase() === customSlug.toLowerCase();
+  return link.longUrl === longUrl && link.domain === (domain ?? null) && hasSlug;
+}
+
+function getMissingFields(link: ShortLink, draft: LinkDraft): LinkChanges {
+  const { title, tags = [], validSince = null, validUntil = null, maxVisits = null } = draft;
+  const { forwardQuery = link.forwardQuery, crawlable = link.crawlable } = draft;
+  const hasSameTags = tags.length === link.tags.length && tags.every(tag => link.tags.includes(tag));
+  return {
+    // Without a title in the draft, the link keeps the one that the server resolved.
+    ...(title && title !== link.title && { title }),
+    ...(!hasSameTags && { tags }),
+    ...(!isSameSecond(validSince, link.validSince) && { validSince }),
+    ...(!isSameSecond(validUntil, link.validUntil) && { validUntil }),
+    ...(maxVisits !== link.maxVisits && { maxVisits }),
+    ...(forwardQuery !== link.forwardQuery && { forwardQuery }),
+    ...(crawlable !== link.crawlable && { crawlable }),
+  };
+}
+
+function isSameSecond(first: string | null, second: string | null): boolean {
+  if (first === null || second === null) {
+    return first === second;
+  }
+  return Math.abs(Date.parse(first) - Date.parse(second)) < 1000;
+}

@@ -1,0 +1,42 @@
+import { createShlinkClient } from '../services/shlink/createShlinkClient';
+import { ShlinkRequestError } from '../services/shlink/ShlinkRequestError';
+import type { SecureStorage } from '../types/deviceServices';
+import type { ServerProfile } from '../types/servers';
+import type { ShlinkClient } from '../types/shlinkClient';
+import { readServerCredentials } from './serverCredentials';
+
+/** Holds the active server's client, and with it the credentials, outside Redux state. */
+export interface ActiveConnection {
+  getClient: (server: ServerProfile) => Promise<ShlinkClient>;
+  /** Aborts every pending request and forgets the credentials. */
+  close: () => void;
+}
+
+export function createActiveConnection(secureStorage: SecureStorage): ActiveConnection {
+  let abortController = new AbortController();
+  let cached: { serverId: string; client: ShlinkClient } | null = null;
+
+  return {
+    async getClient(server) {
+      if (cached?.serverId === server.id) {
+        return cached.client;
+      }
+      const { signal } = abortController;
+      const credentials = await readServerCredentials(secureStorage, server);
+      if (signal.aborted) {
+        throw new ShlinkRequestError({ kind: 'cancelled' });
+      }
+      if (!credentials) {
+        throw new ShlinkRequestError({ kind: 'credentialsMissing' });
+      }
+      const client = createShlinkClient({ baseUrl: server.baseUrl, credentials }).withSignal(signal);
+      cached = { serverId: server.id, client };
+      return client;
+    },
+    close() {
+      abortController.abort();
+      abortController = new AbortController();
+      cached = null;
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import { configureStore, type Middleware, type Store } from '@reduxjs/toolkit';
+
+import type { DeviceServices } from '../types/deviceServices';
+import { createActiveConnection } from './createActiveConnection';
+import { createPersistence } from './persistence/createPersistence';
+import { networkChanged, sessionReducer } from './sessionSlice';
+import { restoreStoredState } from './startupThunks';
+import type { AppDispatch, RootState, ThunkDependencies } from './types';
+
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+
+/** Creates the store and starts to restore it. `selectStartupStatus` tells when that has finished. */
+export function createAppStore(services: DeviceServices, extraMiddleware: Middleware[] = []): AppStore {
+  const persistence = createPersistence(services.keyValueStorage);
+  const dependencies: ThunkDependencies = {
+    services,
+    persistence,
+    connection: createActiveConnection(services.secureStorage),
+  };
+  const store = configureStore({
+    reducer: { session: sessionReducer, ...persistence.reducers },
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Both development checks walk the whole link cache on every action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(extraMiddleware),
+  });
+
+  persistence.attachStore(store);
+  services.connectivity.subscribe(isConnected => store.dispatch(networkChanged(isConnected)));
+  void store.dispatch(restoreStoredState());
+  return store;
+}

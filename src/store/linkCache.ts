@@ -1,0 +1,73 @@
+import type { LinkScan } from '../services/shlink/scanLinks';
+import type { ShortLink } from '../types/links';
+import { getLinkKey } from '../utils/getLinkKey';
+import { compareLinks, matchesQuery } from '../utils/linkQuery';
+import type { LinksState } from './linksSlice';
+
+/** An unchanged link keeps its object, so its row does not render again and storage is not rewritten. */
+export function storeLinks(state: LinksState, links: ShortLink[]): void {
+  for (const link of links) {
+    const key = getLinkKey(link);
+    const storedLink = state.entities[key];
+    if (!storedLink || !areLinksEqual(storedLink, link)) {
+      state.entities[key] = link;
+    }
+  }
+}
+
+export function removeLinks(state: LinksState, keys: string[]): void {
+  if (keys.length === 0) {
+    return;
+  }
+  for (const key of keys) {
+    delete state.entities[key];
+  }
+  if (state.list) {
+    state.list.keys = state.list.keys.filter(key => key in state.entities);
+  }
+}
+
+/** Removes the links that `scan`, an unfiltered scan from the newest link on, would contain if they existed. */
+export function removeLinksDeletedElsewhere(state: LinksState, scan: LinkScan): void {
+  const scannedKeys = new Set(scan.links.map(getLinkKey));
+  const isComplete = scan.endOffset >= scan.totalRowCount;
+  const oldestLink = scan.links.at(-1);
+  const deletedKeys = Object.entries(state.entities)
+    .filter(([key]) => !scannedKeys.has(key))
+    .filter(([, link]) => isComplete || (oldestLink && compareLinks(link, oldestLink, 'newest') < 0))
+    .map(([key]) => key);
+  removeLinks(state, deletedKeys);
+}
+
+/** Adds a saved link to the loaded rows or removes it from them, as the current query requires. */
+export function updateListMembership(state: LinksState, link: ShortLink, nowMs: number): void {
+  const { list, query, entities } = state;
+  if (!list) {
+    return;
+  }
+  const linkKey = getLinkKey(link);
+  if (!matchesQuery(link, query, nowMs)) {
+    list.keys = list.keys.filter(key => key !== linkKey);
+    return;
+  }
+  if (list.keys.includes(linkKey)) {
+    return;
+  }
+  const index = list.keys.findIndex(
+    key => entities[key] && compareLinks(link, entities[key], query.sort) <= 0,
+  );
+  if (index !== -1) {
+    list.keys.splice(index, 0, linkKey);
+  } else if (list.endOffset >= list.totalRowCount) {
+    list.keys.push(linkKey);
+  }
+}
+
+function areLinksEqual(first: ShortLink, second: ShortLink): boolean {
+  const fieldNames = Object.keys(second) as (keyof ShortLink)[];
+  return fieldNames.every(name =>
+    name === 'tags'
+      ? JSON.stringify(first.tags) === JSON.stringify(second.tags)
+      : first[name] === second[name],
+  );
+}

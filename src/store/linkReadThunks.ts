@@ -1,0 +1,156 @@
+import { DEFAULT_LINK_QUERY } from '../constants/defaultLinkQuery';
+import { MAX_CACHED_LINK_COUNT } from '../constants/limits';
+import { LINK_CACHE_SYNC_INTERVAL_MS } from '../constants/timeouts';
+import { planLinkSearch } from '../services/shlink/planLinkSearch';
+import { scanLinks, type LinkScan } from '../services/shlink/scanLinks';
+import type { Result } from '../types/errors';
+import type { LinkIdentifier, LinkQuery, ShortLink } from '../types/links';
+import { getLinkKey } from '../utils/getLinkKey';
+import {
+  cacheSynced,
+  linkRemoved,
+  linksReceived,
+  listExtended,
+  listLoaded,
+  type LinkList,
+} from './linksSlice';
+import { runServerRequest, type ServerRequest, type ServerRequestOptions } from './runServerRequest';
+import { selectActiveServer } from './serversSlice';
+import type { AppThunk } from './types';
+
+interface ScanRequest extends ServerRequestOptions {
+  query: LinkQuery;
+  startOffset: number;
+  /** The scan covers at least one page, and ends on the first page boundary from this offset on. */
+  minimumEndOffset: number;
+}
+
+const CANCELLED = { ok: false, error: { kind: 'cancelled' } } as const;
+
+/** Repeats `request` if a write was confirmed meanwhile, so that its response cannot undo that write. */
+export function runLinkRead<Value>(
+  request: ServerRequest<Value>,
+  options: ServerRequestOptions,
+): AppThunk<Promise<Result<Value>>> {
+  return async (dispatch, getState) => {
+    const { writeCount } = getState().links;
+    const result = await dispatch(runServerRequest(request, options));
+    const isStale = result.ok && writeCount !== getState().links.writeCount;
+    return isStale ? dispatch(runLinkRead(request, options)) : result;
+  };
+}
+
+/** Loads the current query from its first row. It reloads every loaded row, which keeps the scroll position. */
+export function loadLinkList(signal: AbortSignal, minimumEndOffset = 0): AppThunk<Promise<Result<LinkScan>>> {
+  return async (dispatch, getState) => {
+    const { query, list } = getState().links;
+    const result = await dispatch(
+      requestScan({
+        query,
+        startOffset: 0,
+        minimumEndOffset: Math.max(minimumEndOffset, list?.endOffset ?? 0),
+        signal,
+      }),
+    );
+    if (query !== getState().links.query) {
+      return CANCELLED;
+    }
+    if (result.ok) {
+      dispatch(listLoaded(result.value));
+    }
+    return result;
+  };
+}
+
+export function loadNextLinkPage(signal: AbortSignal): AppThunk<Promise<Result<LinkScan>>> {
+  return async (dispatch, getState) => {
+    const { query, list } = getState().links;
+    if (!list) {
+      return CANCELLED;
+    }
+    const minimumEndOffset = list.endOffset + 1;
+    const result = await dispatch(
+      requestScan({ query, startOffset: list.endOffset, minimumEndOffset, signal }),
+    );
+
+    const { query: currentQuery, list: currentList } = getState().links;
+    if (currentQuery !== query || currentList?.endOffset !== list.endOffset) {
+      return CANCELLED;
+    }
+    // Shlink answers 500 when deletions have moved the page past the end.
+    const hasListShifted = result.ok
+      ? !continuesList(currentList, result.value)
+      : result.error.kind === 'serverError';
+    if (hasListShifted) {
+      return dispatch(loadLinkList(signal, minimumEndOffset));
+    }
+    if (result.ok) {
+      dispatch(listExtended(result.value));
+    }
+    return result;
+  };
+}
+
+/** Replaces the saved copy with the newest links, at most once per interval. A failure waits for the next sync. */
+export function syncLinkCache(signal: AbortSignal): AppThunk<Promise<void>> {
+  return async (dispatch, getState) => {
+    const { lastSyncedAt } = getState().links;
+    // The absolute value keeps a clock that was set back from postponing the sync.
+    if (
+      lastSyncedAt !== null &&
+      Math.abs(Date.now() - Date.parse(lastSyncedAt)) < LINK_CACHE_SYNC_INTERVAL_MS
+    ) {
+      return;
+    }
+    const result = await dispatch(
+      requestScan({
+        query: DEFAULT_LINK_QUERY,
+        startOffset: 0,
+        minimumEndOffset: MAX_CACHED_LINK_COUNT,
+        signal,
+        isSlowQuery: true,
+      }),
+    );
+    if (result.ok) {
+      dispatch(cacheSynced({ scan: result.value, syncedAt: new Date().toISOString() }));
+    }
+  };
+}
+
+/** Updates one cached link, or removes it if the server no longer has it. */
+export function loadLink(link: LinkIdentifier, signal: AbortSignal): AppThunk<Promise<Result<ShortLink>>> {
+  return async dispatch => {
+    const result = await dispatch(runLinkRead(client => client.getLink(link), { signal }));
+    if (result.ok) {
+      dispatch(linksReceived([result.value]));
+    } else if (result.error.kind === 'linkNotFound') {
+      dispatch(linkRemoved(link));
+    }
+    return result;
+  };
+}
+
+function requestScan({
+  query,
+  startOffset,
+  minimumEndOffset,
+  ...options
+}: ScanRequest): AppThunk<Promise<Result<LinkScan>>> {
+  return async (dispatch, getState) => {
+    const server = selectActiveServer(getState());
+    if (!server) {
+      return CANCELLED;
+    }
+    const search = planLinkSearch(query, server);
+    const endOffset = Math.max(Math.ceil(minimumEndOffset / search.pageSize), 1) * search.pageSize;
+    return dispatch(runLinkRead(client => scanLinks(client, search, { startOffset, endOffset }), options));
+  };
+}
+
+/** A changed total or a repeated link means that rows moved between the pages, so some would be skipped. */
+function continuesList(list: LinkList, scan: LinkScan): boolean {
+  const loadedKeys = new Set(list.keys);
+  return (
+    scan.totalRowCount === list.totalRowCount && !scan.links.some(link => loadedKeys.has(getLinkKey(link)))
+  );
+}

@@ -1,0 +1,60 @@
+import { createSelector } from '@reduxjs/toolkit';
+
+import type { LinkIdentifier, LinkQuery, ShortLink, TagSummary } from '../types/links';
+import { getLinkKey } from '../utils/getLinkKey';
+import { matchesQuery, sortLinks } from '../utils/linkQuery';
+import { selectIsOffline } from './serversSlice';
+import type { RootState } from './types';
+
+export function selectLinkQuery(state: RootState): LinkQuery {
+  return state.links.query;
+}
+
+export function selectLink(state: RootState, link: LinkIdentifier): ShortLink | undefined {
+  return state.links.entities[getLinkKey(link)];
+}
+
+export function selectHasMoreLinks(state: RootState): boolean {
+  const { list } = state.links;
+  return list !== null && list.endOffset < list.totalRowCount && !selectIsOffline(state);
+}
+
+/** The list shows the saved copy while offline and until the server has answered the current query. */
+export function selectIsShowingSavedCopy(state: RootState): boolean {
+  return state.links.list === null || selectIsOffline(state);
+}
+
+export function selectVisibleLinks(state: RootState): ShortLink[] {
+  return selectIsShowingSavedCopy(state) ? selectMatchingSavedLinks(state) : selectLoadedLinks(state);
+}
+
+function selectEntities(state: RootState): Record<string, ShortLink> {
+  return state.links.entities;
+}
+
+const selectSortedSavedLinks = createSelector(
+  [selectEntities, (state: RootState) => state.links.query.sort],
+  (entities, sort) => sortLinks(Object.values(entities), sort),
+);
+
+const selectMatchingSavedLinks = createSelector([selectSortedSavedLinks, selectLinkQuery], (links, query) => {
+  const nowMs = Date.now();
+  return links.filter(link => matchesQuery(link, query, nowMs));
+});
+
+const selectLoadedLinks = createSelector(
+  [selectEntities, (state: RootState) => state.links.list?.keys],
+  (entities, keys) => (keys ?? []).flatMap(key => entities[key] ?? []),
+);
+
+/** The tags of the saved copy, by name. Their counts cover the saved links alone. */
+export const selectSavedTags = createSelector([selectEntities], (entities): TagSummary[] => {
+  const summaries = new Map<string, TagSummary>();
+  for (const link of Object.values(entities)) {
+    for (const tag of link.tags) {
+      const { linkCount, totalVisits } = summaries.get(tag) ?? { linkCount: 0, totalVisits: 0 };
+      summaries.set(tag, { tag, linkCount: linkCount + 1, totalVisits: totalVisits + link.totalVisits });
+    }
+  }
+  return [...summaries.values()].sort((first, second) => (first.tag < second.tag ? -1 : 1));
+});

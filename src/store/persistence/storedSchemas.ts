@@ -1,0 +1,60 @@
+import { z } from 'zod/v3';
+
+import type { ShortLink } from '../../types/links';
+import type { Settings } from '../../types/settings';
+import type { ServersState } from '../serversSlice';
+
+/** A change to any stored shape needs a higher version and a migration. */
+export const STORAGE_FORMAT_VERSION = 1;
+
+export const storedVersionSchema = z.object({
+  _persist: z.object({ version: z.literal(STORAGE_FORMAT_VERSION) }),
+});
+
+export const storedServersSchema: z.ZodType<ServersState> = z.object({
+  profiles: z.array(
+    z.object({
+      id: z.string(),
+      name: z.string(),
+      baseUrl: z.string(),
+      apiKeyRef: z.string(),
+      lastCheckedAt: z.string().nullable(),
+      status: z.enum(['ok', 'unreachable', 'unauthorized']),
+      version: z.string(),
+      domains: z.array(z.object({ authority: z.string(), isDefault: z.boolean() })),
+    }),
+  ),
+  activeServerId: z.string().nullable(),
+});
+
+export const storedSettingsSchema: z.ZodType<Settings> = z.object({
+  autoCopy: z.boolean(),
+  clipboardDetect: z.boolean(),
+  theme: z.enum(['system', 'light', 'dark']),
+  language: z.enum(['system', 'en', 'de', 'es']),
+  lastClipboardOffered: z.string().nullable(),
+});
+
+const storedLinkSchema: z.ZodType<ShortLink> = z.object({
+  domain: z.string().nullable(),
+  shortCode: z.string(),
+  shortUrl: z.string(),
+  longUrl: z.string(),
+  title: z.string().nullable(),
+  tags: z.array(z.string()),
+  dateCreated: z.string(),
+  validSince: z.string().nullable(),
+  validUntil: z.string().nullable(),
+  maxVisits: z.number().nullable(),
+  forwardQuery: z.boolean(),
+  crawlable: z.boolean(),
+  totalVisits: z.number(),
+  humanVisits: z.number(),
+  botVisits: z.number(),
+});
+
+export const storedLinksSchema = z.object({
+  serverId: z.string().nullable(),
+  entities: z.record(storedLinkSchema),
+  lastSyncedAt: z.string().nullable(),
+});

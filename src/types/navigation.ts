@@ -1,0 +1,26 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { LinkIdentifier } from './links';
+
+export type MainTabParamList = {
+  Links: undefined;
+  Stats: undefined;
+  Settings: undefined;
+};
+
+export type RootStackParamList = {
+  Onboarding: undefined;
+  MainTabs: NavigatorScreenParams<MainTabParamList> | undefined;
+  LinkDetail: LinkIdentifier;
+  /** The parameters fill in the form. */
+  CreateLink: { url?: string; slug?: string; domain?: string | null } | undefined;
+  EditLink: LinkIdentifier;
+};
+
+export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;
+
+export type RootScreenProps<RouteName extends keyof RootStackParamList> = NativeStackScreenProps<
+  RootStackParamList,
+  RouteName
+>;

@@ -1,0 +1,32 @@
+import { REQUEST_TIMEOUT_MS } from '../../src/constants/timeouts';
+
+/** Sets `Date`, for the app and the fake server alike. Timers stay real, because HTTP needs them. */
+export function setClock(now: Date | string) {
+  jest.useFakeTimers({
+    now: new Date(now),
+    doNotFake: [
+      'cancelAnimationFrame',
+      'clearImmediate',
+      'clearInterval',
+      'clearTimeout',
+      'hrtime',
+      'nextTick',
+      'performance',
+      'queueMicrotask',
+      'requestAnimationFrame',
+      'setImmediate',
+      'setInterval',
+      'setTimeout',
+    ],
+  });
+}
+
+/** Returns a function that expires the timeout of every request started since this call. */
+export function captureRequestTimeouts(): () => void {
+  const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+  return () => {
+    const requestTimers = setTimeoutSpy.mock.calls.filter(([, delayMs]) => delayMs === REQUEST_TIMEOUT_MS);
+    setTimeoutSpy.mockClear();
+    requestTimers.forEach(([expireTimeout]) => expireTimeout());
+  };
+}
