@@ -1,0 +1,106 @@
+import { z } from 'zod/v3';
+import { createJsonReply, NO_CONTENT_REPLY, ProblemError, type Reply } from '../http/replies';
+import type { ServerContext } from '../ServerContext';
+import type { LinkStore } from '../store/LinkStore';
+import type { Query, VisitsSummary } from '../types';
+import { hasFeature } from '../versionFeatures';
+import { getQueryList, getQueryValue, parseBody, type ApiRequest, type ApiRoute } from './apiRequest';
+import { createPage, UNLIMITED_PAGE_SIZE } from './pagination';
+import { createLikePattern, sortRows, type SortValue } from './sqlSemantics';
+
+interface TagStats {
+  tag: string;
+  shortUrlsCount: number;
+  visitsSummary: VisitsSummary;
+}
+
+const SORT_VALUE_GETTERS = new Map<string, (stats: TagStats) => SortValue>([
+  ['tag', stats => stats.tag],
+  ['shortUrlsCount', stats => stats.shortUrlsCount],
+  ['visits', stats => stats.visitsSummary.total],
+  ['nonBotVisits', stats => stats.visitsSummary.nonBots],
+]);
+
+const renameSchema = z.object({ oldName: z.string(), newName: z.string() });
+
+function computeTagStats(store: LinkStore): TagStats[] {
+  const statsByTag = new Map<string, TagStats>();
+  for (const tag of Array.from(store.tags).sort()) {
+    statsByTag.set(tag, { tag, shortUrlsCount: 0, visitsSummary: { total: 0, nonBots: 0, bots: 0 } });
+  }
+  for (const { tags, visitsSummary } of store.listLinks()) {
+    for (const stats of tags.flatMap(tag => statsByTag.get(tag) ?? [])) {
+      stats.shortUrlsCount += 1;
+      stats.visitsSummary.total += visitsSummary.total;
+      stats.visitsSummary.nonBots += visitsSummary.nonBots;
+      stats.visitsSummary.bots += visitsSummary.bots;
+    }
+  }
+  return Array.from(statsByTag.values());
+}
+
+function selectTagStats(query: Query, store: LinkStore): TagStats[] {
+  const pattern = createLikePattern(getQueryValue(query, 'searchTerm') ?? '');
+  const [fieldName = '', direction] = (getQueryValue(query, 'orderBy') ?? '').split('-');
+  const getSortValue = SORT_VALUE_GETTERS.get(fieldName);
+  const rows = store
+    .getCachedResult(['tagStats'], () => computeTagStats(store))
+    .filter(({ tag }) => pattern.test(tag));
+  return getSortValue ? sortRows(rows, getSortValue, direction === 'DESC') : rows;
+}
+
+function listTags({ query }: ApiRequest, { store }: ServerContext): Reply {
+  return createJsonReply({
+    tags: createPage(selectTagStats(query, store), query, UNLIMITED_PAGE_SIZE, stats => stats.tag),
+  });
+}
+
+function listTagStats({ query }: ApiRequest, { store, settings }: ServerContext): Reply {
+  const serializeStats = ({ tag, shortUrlsCount, visitsSummary }: TagStats): unknown => ({
+    tag,
+    shortUrlsCount,
+    ...(hasFeature(settings, 'aggregateVisitsSummary') && { visitsSummary }),
+    ...(!hasFeature(settings, 'visitsCountRemoved') && { visitsCount: visitsSummary.total }),
+  });
+  return createJsonReply({
+    tags: createPage(selectTagStats(query, store), query, UNLIMITED_PAGE_SIZE, serializeStats),
+  });
+}
+
+function assertTagOperationAllowed({ settings }: ServerContext, operation: string): void {
+  if (settings.keyRoles.some(role => role !== 'NO_ORPHAN_VISITS')) {
+    throw new ProblemError(403, 'forbidden-tag-operation', `You are not allowed to ${operation} tags`);
+  }
+}
+
+function renameTag({ body }: ApiRequest, context: ServerContext): Reply {
+  const { store } = context;
+  const { oldName, newName } = parseBody(renameSchema, body);
+  assertTagOperationAllowed(context, 'rename');
+  if (!store.tags.has(oldName)) {
+    throw new ProblemError(404, 'tag-not-found', `Tag with name "${oldName}" could not be found`, {
+      tag: oldName,
+    });
+  }
+  if (newName !== oldName && store.tags.has(newName)) {
+    const detail = `You cannot rename tag ${oldName} to ${newName}, because it already exists`;
+    throw new ProblemError(409, 'tag-conflict', detail, { oldName, newName });
+  }
+  store.replaceTag(oldName, [newName]);
+  return NO_CONTENT_REPLY;
+}
+
+function deleteTags({ query }: ApiRequest, context: ServerContext): Reply {
+  assertTagOperationAllowed(context, 'delete');
+  for (const tag of getQueryList(query, 'tags')) {
+    context.store.replaceTag(tag, []);
+  }
+  return NO_CONTENT_REPLY;
+}
+
+export const TAG_ROUTES: ApiRoute[] = [
+  { method: 'get', path: '/tags', handle: listTags },
+  { method: 'get', path: '/tags/stats', handle: listTagStats },
+  { method: 'put', path: '/tags', handle: renameTag },
+  { method: 'delete', path: '/tags', handle: deleteTags },
+];

@@ -1,0 +1,35 @@
+import { get } from 'node:http';
+import type { LinkRef } from '../types';
+import { HUMAN_USER_AGENTS } from './visitorProfiles';
+
+export interface VisitorHeaders {
+  userAgent?: string;
+  referer?: string;
+}
+
+export interface ShortUrlResponse {
+  status: number | undefined;
+  location: string | undefined;
+}
+
+/** Requests the link from `baseUrl`, with its domain in the Host header. Does not follow the redirect. */
+export function requestShortUrl(
+  baseUrl: string,
+  link: LinkRef,
+  { userAgent = HUMAN_USER_AGENTS[0][1], referer }: VisitorHeaders = {},
+): Promise<ShortUrlResponse> {
+  const { shortCode, domain } = typeof link === 'string' ? { shortCode: link, domain: null } : link;
+  const path = shortCode.split('/').map(encodeURIComponent).join('/');
+  const headers = {
+    'User-Agent': userAgent,
+    ...(referer && { Referer: referer }),
+    ...(domain && { Host: domain }),
+  };
+
+  return new Promise((resolve, reject) => {
+    get(`${baseUrl}/${path}`, { headers, agent: false }, response => {
+      response.resume();
+      resolve({ status: response.statusCode, location: response.headers.location });
+    }).on('error', reject);
+  });
+}
