@@ -45,4 +45,5 @@ export interface VisitBreakdown {
   counts: Record<BreakdownDimension, VisitCounts>;
   sampledCount: number;
   totalCount: number;
+  fetchedAt: string;
 }

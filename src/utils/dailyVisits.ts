@@ -34,3 +34,9 @@ export function getLatestConsecutiveDays(entries: DailyVisits[]): DailyVisits[] 
   );
   return sortedEntries.slice(followsGap.lastIndexOf(true));
 }
+
+/** Returns the earliest day with the most visits, or `null` if no day has any. */
+export function getBusiestDay(entries: DailyVisits[]): DailyVisits | null {
+  const peak = Math.max(...entries.map(entry => sumDailyVisits([entry])));
+  return entries.find(entry => peak > 0 && sumDailyVisits([entry]) === peak) ?? null;
+}

@@ -1,5 +1,6 @@
 import Bowser from 'bowser';
 
+import { DEVICE_TYPES } from '../../../constants/statistics';
 import type { BreakdownDimension, DeviceType } from '../../../types/statistics';
 import type { Visit } from '../../../types/visits';
 import { getUrlHost } from '../../../utils/urlDisplay';
@@ -9,7 +10,6 @@ interface UserAgentClass {
   browser: string | null;
 }
 
-const DEVICE_TYPES: DeviceType[] = ['mobile', 'tablet', 'desktop', 'tv', 'bot'];
 const MAX_MEMOIZED_USER_AGENT_COUNT = 2_000;
 
 const classesByUserAgent = new Map<string, UserAgentClass>();

@@ -33,7 +33,10 @@ function addVisits(breakdown: VisitBreakdown, visits: Visit[]): VisitBreakdown {
 
 export function createVisitBreakdown({ range, visits, totalCount }: VisitSample): VisitBreakdown {
   const counts = { referrer: new Map(), country: new Map(), device: new Map(), browser: new Map() };
-  return addVisits({ range, counts, sampledCount: 0, totalCount }, visits);
+  return addVisits(
+    { range, counts, sampledCount: 0, totalCount, fetchedAt: new Date().toISOString() },
+    visits,
+  );
 }
 
 /**

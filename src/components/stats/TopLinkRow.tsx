@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useFormatters } from '../../hooks/useFormatters';
+import { spacingScale } from '../../styles/spacingScale';
+import type { TopLink } from '../../types/statistics';
+import { getLinkTitle } from '../../utils/getLinkTitle';
+import { stripUrlScheme } from '../../utils/urlDisplay';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { PressableOpacity } from '../ui/PressableOpacity';
+
+interface TopLinkRowProps {
+  link: TopLink;
+  rank: number;
+  onPress: () => void;
+}
+
+export function TopLinkRow({ link, rank, onPress }: TopLinkRowProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const title = getLinkTitle(link);
+  const formattedCount = formatCount(link.totalVisits);
+
+  return (
+    <PressableOpacity
+      aria-label={t('stats.topLinks.row', { rank, title, count: link.totalVisits, formattedCount })}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <AppText variant="bodyStrong" color="textMuted" isTabular style={styles.rank}>
+        {rank}
+      </AppText>
+      <View style={styles.names}>
+        <AppText variant="bodyStrong" numberOfLines={1}>
+          {title}
+        </AppText>
+        <AppText variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="head">
+          {stripUrlScheme(link.shortUrl)}
+        </AppText>
+      </View>
+      <AppText variant="bodyStrong" isTabular style={styles.count}>
+        {formattedCount}
+      </AppText>
+      <Icon name="chevron-forward" size={16} color="textMuted" />
+    </PressableOpacity>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacingScale.md,
+    paddingVertical: spacingScale.xs,
+  },
+  rank: { minWidth: 20, textAlign: 'center' },
+  names: { flex: 1 },
+  count: { fontWeight: '700' },
+});
