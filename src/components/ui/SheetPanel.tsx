@@ -88,7 +88,13 @@ export function SheetPanel({
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-    backdrop: { position: 'absolute', inset: 0, backgroundColor: palette.backdrop },
+    backdrop: {
+      position: 'absolute',
+      inset: 0,
+      backgroundColor: palette.backdrop,
+      outlineStyle: 'solid',
+      outlineWidth: 0,
+    },
     panel: {
       flexShrink: 1,
       width: '100%',

@@ -17,5 +17,7 @@ export function Skeleton({
   style,
 }: SkeletonProps): React.JSX.Element {
   const { palette } = useAppearance();
-  return <View style={[{ width, height, borderRadius: radius, backgroundColor: palette.surface }, style]} />;
+  return (
+    <View style={[{ width, height, borderRadius: radius, backgroundColor: palette.separator }, style]} />
+  );
 }

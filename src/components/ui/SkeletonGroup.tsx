@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 const PULSE_ANIMATION: CSSAnimationProperties = {
-  animationName: { to: { opacity: 0.5 } },
+  animationName: { to: { opacity: 0.4 } },
   animationDuration: '900ms',
   animationDirection: 'alternate',
   animationIterationCount: 'infinite',
