@@ -1,6 +1,7 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import { useAppearance } from '../contexts/AppearanceContext';
 import { useAppSelector } from '../hooks/useAppStore';
@@ -13,18 +14,23 @@ import { selectActiveServerId } from '../store/serversSlice';
 import { textStyles } from '../styles/textStyles';
 import type { RootStackParamList } from '../types/navigation';
 import { createNavigationTheme } from './createNavigationTheme';
+import { HeaderCancelButton } from './HeaderCancelButton';
 import { MainTabs } from './MainTabs';
+import { useDeepLinks } from './useDeepLinks';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 export function AppNavigator(): React.JSX.Element {
+  const { t } = useTranslation();
   const { colorScheme, palette } = useAppearance();
   const theme = useMemo(() => createNavigationTheme(colorScheme, palette), [colorScheme, palette]);
   const serverId = useAppSelector(selectActiveServerId);
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
   useServerSync();
+  useDeepLinks(navigationRef);
 
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer ref={navigationRef} theme={theme}>
       <Stack.Navigator
         screenOptions={{
           headerBackButtonDisplayMode: 'minimal',
@@ -44,8 +50,16 @@ export function AppNavigator(): React.JSX.Element {
           <Stack.Group navigationKey={serverId}>
             <Stack.Screen name="MainTabs" component={MainTabs} options={{ headerShown: false }} />
             <Stack.Screen name="LinkDetail" component={LinkDetailScreen} />
-            <Stack.Screen name="CreateLink" component={CreateLinkScreen} />
-            <Stack.Screen name="EditLink" component={EditLinkScreen} />
+            <Stack.Screen
+              name="CreateLink"
+              component={CreateLinkScreen}
+              options={{ title: t('linkForm.createTitle'), headerLeft: () => <HeaderCancelButton /> }}
+            />
+            <Stack.Screen
+              name="EditLink"
+              component={EditLinkScreen}
+              options={{ title: t('linkForm.editTitle'), headerLeft: () => <HeaderCancelButton /> }}
+            />
           </Stack.Group>
         )}
       </Stack.Navigator>

@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { useAppSelector } from '../../hooks/useAppStore';
+import { selectActiveServer } from '../../store/serversSlice';
+import { metrics } from '../../styles/metrics';
+import { spacingScale } from '../../styles/spacingScale';
+import type { ServerDomain } from '../../types/links';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { PressableOpacity } from '../ui/PressableOpacity';
+import { SelectableRow } from '../ui/SelectableRow';
+import { Sheet } from '../ui/Sheet';
+import { SlugPrefix } from './SlugPrefix';
+
+interface DomainPickerProps {
+  /** `null` is the default domain. */
+  value: string | null;
+  onChange: (domain: string | null) => void;
+}
+
+/** The prefix of the slug field. It is plain text unless the server has a domain to change to. */
+export function DomainPicker({ value, onChange }: DomainPickerProps): React.JSX.Element {
+  const { t } = useTranslation();
+  const domains = useAppSelector(state => selectActiveServer(state)?.domains) ?? [];
+  const [isOpen, setIsOpen] = useState(false);
+  // A key that is limited to one domain lists only that domain, and the server creates every link there.
+  const defaultDomain = domains.find(domain => domain.isDefault) ?? domains[0];
+  const selectedAuthority = value ?? defaultDomain?.authority ?? '';
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  function selectDomain({ authority, isDefault }: ServerDomain): void {
+    onChange(isDefault ? null : authority);
+    setIsOpen(false);
+  }
+
+  if (domains.every(domain => domain.authority === selectedAuthority)) {
+    return <SlugPrefix text={`${selectedAuthority}/`} />;
+  }
+  return (
+    <>
+      <PressableOpacity
+        aria-label={t('linkForm.domain.buttonLabel', { domain: selectedAuthority })}
+        onPress={openSheet}
+        style={styles.button}
+      >
+        <AppText color="accent" numberOfLines={1} ellipsizeMode="middle" style={styles.authority}>
+          {selectedAuthority}
+        </AppText>
+        <Icon name="chevron-down" size={14} color="accent" />
+      </PressableOpacity>
+      <SlugPrefix text="/" />
+      <Sheet isOpen={isOpen} title={t('linkForm.domain.title')} onClose={() => setIsOpen(false)}>
+        <View role="radiogroup">
+          {domains.map(domain => (
+            <SelectableRow
+              key={domain.authority}
+              role="radio"
+              label={domain.authority}
+              trailingText={domain.isDefault ? t('linkForm.domain.default') : undefined}
+              isSelected={domain.authority === selectedAuthority}
+              onPress={() => selectDomain(domain)}
+            />
+          ))}
+        </View>
+      </Sheet>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    maxWidth: '60%',
+    minHeight: metrics.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingRight: spacingScale.xs,
+  },
+  authority: { flexShrink: 1 },
+});
