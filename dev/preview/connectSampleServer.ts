@@ -1,9 +1,7 @@
-import type { createAppStore } from '../../src/store/createAppStore';
+import type { AppStore } from '../../src/store/createAppStore';
 import { saveServer } from '../../src/store/serverThunks';
 import { selectStartupStatus } from '../../src/store/sessionSlice';
 import { DEFAULT_VERSION, TEST_API_KEY } from '../server/constants';
-
-type AppStore = ReturnType<typeof createAppStore>;
 
 function waitForStartup(store: AppStore): Promise<void> {
   return new Promise(resolve => {
