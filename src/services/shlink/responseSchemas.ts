@@ -1,9 +1,10 @@
 import { z } from 'zod/v3';
 
-import type { ServerDomain, ShortLink, TagSummary } from '../../types/links';
+import type { ServerDomain, ShortLink } from '../../types/links';
 import type { RedirectRule } from '../../types/redirectRules';
 import type { Page } from '../../types/shlinkClient';
-import type { Visit, VisitTotals } from '../../types/visits';
+import type { VisitTotals } from '../../types/visits';
+import { parseTagSummary, parseVisit } from './parseBulkRecords';
 
 export type ResponseSchema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
 
@@ -21,33 +22,22 @@ const optionalTextSchema = z
 const visitTotalsSchema = z
   .object({ total: countSchema, bots: countSchema.catch(0) })
   .transform(({ total, bots }): VisitTotals => ({ total, human: Math.max(total - bots, 0), bot: bots }));
-const optionalVisitTotalsSchema = visitTotalsSchema.catch({ total: 0, human: 0, bot: 0 });
-
-/** PHP encodes a numeric tag as a number in some responses. */
-const tagNameSchema = z.union([z.string(), z.number().transform(String)]);
-
-function parseValidItems<Item>(itemSchema: ResponseSchema<Item>, items: unknown[]): Item[] {
-  return items.flatMap(item => {
-    const result = itemSchema.safeParse(item);
-    return result.success ? [result.data] : [];
-  });
-}
 
 /** After Shlink removes a duplicate from a write's tags, it encodes the rest as an object with index keys. */
 const tagNamesSchema = z
   .union([z.array(z.unknown()), z.record(z.unknown())])
   .catch([])
-  .transform(tags => parseValidItems(tagNameSchema, Object.values(tags)));
+  .transform(tags => Object.values(tags).filter(tag => typeof tag === 'string'));
 
 /** An invalid record is skipped, so that it does not hide the rest of its page. */
-function createPageSchema<Item>(itemSchema: ResponseSchema<Item>): ResponseSchema<Page<Item>> {
+function createPageSchema<Item>(parseItem: (record: unknown) => Item | null): ResponseSchema<Page<Item>> {
   return z
     .object({
       data: z.custom<unknown[]>(Array.isArray),
       pagination: z.object({ currentPage: countSchema, pagesCount: countSchema, totalItems: countSchema }),
     })
     .transform(({ data, pagination }) => ({
-      items: parseValidItems(itemSchema, data),
+      items: data.map(parseItem).filter(item => item !== null),
       page: pagination.currentPage,
       pageCount: pagination.pagesCount,
       totalItemCount: pagination.totalItems,
@@ -73,7 +63,7 @@ export const linkSchema = z
         maxVisits: z.number().nullable().catch(null),
       })
       .catch({ validSince: null, validUntil: null, maxVisits: null }),
-    visitsSummary: optionalVisitTotalsSchema,
+    visitsSummary: visitTotalsSchema.catch({ total: 0, human: 0, bot: 0 }),
   })
   .transform(({ meta, visitsSummary, ...fields }): ShortLink => ({
     ...fields,
@@ -81,36 +71,6 @@ export const linkSchema = z
     totalVisits: visitsSummary.total,
     humanVisits: visitsSummary.human,
     botVisits: visitsSummary.bot,
-  }));
-
-const visitSchema = z
-  .object({
-    date: dateSchema,
-    potentialBot: z.boolean().catch(false),
-    referer: z.string().catch(''),
-    userAgent: z.string().catch(''),
-    visitLocation: z.object({ countryName: optionalTextSchema }).nullish().catch(null),
-    visitedUrl: z.string().nullish().catch(null),
-  })
-  .transform((visit): Visit => ({
-    date: visit.date,
-    isBot: visit.potentialBot,
-    referrer: visit.referer,
-    userAgent: visit.userAgent,
-    countryName: visit.visitLocation?.countryName ?? null,
-    visitedUrl: visit.visitedUrl ?? null,
-  }));
-
-const tagSummarySchema = z
-  .object({
-    tag: tagNameSchema,
-    shortUrlsCount: countSchema.catch(0),
-    visitsSummary: optionalVisitTotalsSchema,
-  })
-  .transform(({ tag, shortUrlsCount, visitsSummary }): TagSummary => ({
-    tag,
-    linkCount: shortUrlsCount,
-    totalVisits: visitsSummary.total,
   }));
 
 const domainSchema = z
@@ -133,20 +93,20 @@ const redirectRuleSchema = z.object({
 export const healthResponseSchema = z.object({ status: z.enum(['pass', 'fail']), version: z.string() });
 
 export const linkPageResponseSchema = z
-  .object({ shortUrls: createPageSchema(linkSchema) })
+  .object({ shortUrls: createPageSchema(record => linkSchema.safeParse(record).data ?? null) })
   .transform(body => body.shortUrls);
 
 export const visitPageResponseSchema = z
-  .object({ visits: createPageSchema(visitSchema) })
+  .object({ visits: createPageSchema(parseVisit) })
   .transform(body => body.visits);
 
 export const tagPageResponseSchema = z
-  .object({ tags: createPageSchema(tagSummarySchema) })
+  .object({ tags: createPageSchema(parseTagSummary) })
   .transform(body => body.tags);
 
 export const domainsResponseSchema = z
-  .object({ domains: z.object({ data: z.array(z.unknown()) }) })
-  .transform(body => parseValidItems(domainSchema, body.domains.data));
+  .object({ domains: z.object({ data: z.array(domainSchema) }) })
+  .transform(body => body.domains.data);
 
 export const visitTotalsResponseSchema = z
   .object({ visits: z.object({ nonOrphanVisits: visitTotalsSchema }) })
