@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { metrics } from '../../styles/metrics';
+import type { ColorName } from '../../styles/palette';
 import { spacingScale } from '../../styles/spacingScale';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -11,6 +12,7 @@ export interface GroupRowProps {
   icon?: IconName;
   caption?: string;
   value?: string;
+  valueColor?: ColorName;
   trailing?: React.ReactNode;
   onPress?: () => void;
   hasChevron?: boolean;
@@ -24,6 +26,7 @@ export function GroupRow({
   icon,
   caption,
   value,
+  valueColor = 'textMuted',
   trailing,
   onPress,
   hasChevron = false,
@@ -47,7 +50,7 @@ export function GroupRow({
           ) : null}
         </View>
         {value ? (
-          <AppText color="textMuted" style={styles.value}>
+          <AppText color={valueColor} style={styles.value}>
             {value}
           </AppText>
         ) : null}
