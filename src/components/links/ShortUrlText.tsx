@@ -1,0 +1,40 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import type { TextVariant } from '../../styles/textStyles';
+import type { ShortLink } from '../../types/links';
+import { splitShortUrl } from '../../utils/urlDisplay';
+import { AppText } from '../ui/AppText';
+
+interface ShortUrlTextProps {
+  link: Pick<ShortLink, 'shortUrl' | 'shortCode'>;
+  hostVariant?: TextVariant;
+  slugVariant?: TextVariant;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** One line. The host is truncated first, and the slug only if it is wider than the line. */
+export function ShortUrlText({
+  link,
+  hostVariant = 'caption',
+  slugVariant = 'captionStrong',
+  style,
+}: ShortUrlTextProps): React.JSX.Element {
+  const { hostPart, shortCode } = splitShortUrl(link);
+
+  return (
+    <View accessible aria-label={`${hostPart}${shortCode}`} style={[styles.line, style]}>
+      <AppText variant={hostVariant} color="textMuted" numberOfLines={1} style={styles.host}>
+        {hostPart}
+      </AppText>
+      <AppText variant={slugVariant} color="accent" numberOfLines={1} style={styles.slug}>
+        {shortCode}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'baseline' },
+  host: { flexShrink: 1 },
+  slug: { maxWidth: '85%', flexShrink: 0 },
+});
