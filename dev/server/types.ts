@@ -35,9 +35,15 @@ export interface ServerOptions extends Partial<ServerSettings> {
 export type DateInput = Date | string;
 export type LinkRef = string | { shortCode: string; domain?: string | null };
 
+export interface FakeRedirectCondition {
+  type: string;
+  matchKey?: string | null;
+  matchValue?: string | null;
+}
+
 export interface FakeRedirectRule {
   longUrl: string;
-  conditions: { type: string; matchKey?: string | null; matchValue?: string | null }[];
+  conditions: FakeRedirectCondition[];
 }
 
 export interface FakeLink {

@@ -17,9 +17,11 @@ const FIRST_VERSIONS = {
   linkDomainFilter: '4.3.0',
   subDelimitersInSlugs: '4.4.0',
   valuelessQueryConditions: '4.5.0',
+  extendedDevices: '4.5.0',
   visitDomainFilter: '4.6.0',
   dateConditions: '5.0.0',
   browserCondition: '5.1.0',
+  rulesWithoutConditions: '5.1.0',
   /** Accepts blank values and any date format, and has the PATCH title resolution defect. */
   lenientInput: '5.1.0',
 } as const;

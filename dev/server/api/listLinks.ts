@@ -49,8 +49,10 @@ function parseFilter(query: Query, settings: ServerSettings): LinkFilter {
     const date = text === undefined ? null : parseLinkFilterDate(name, text, settings);
     return date ? toUnixSecond(date) : undefined;
   };
+  const searchTerm = getQueryValue(query, 'searchTerm')?.trim() ?? '';
   return {
-    searchTerm: getQueryValue(query, 'searchTerm')?.trim() ?? '',
+    // PHP treats the string `0` as empty.
+    searchTerm: searchTerm === '0' ? '' : searchTerm,
     tags: normalizeTags(getQueryList(query, 'tags')),
     requiresAllTags: query.tagsMode === 'all',
     domain: hasFeature(settings, 'linkDomainFilter') ? getQueryValue(query, 'domain') : undefined,

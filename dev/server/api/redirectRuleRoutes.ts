@@ -1,23 +1,11 @@
 import { z } from 'zod/v3';
 import { createInvalidDataError, createJsonReply, type Reply } from '../http/replies';
 import type { ServerContext } from '../ServerContext';
-import { hasFeature, type Feature } from '../versionFeatures';
+import type { FakeRedirectRule, ServerSettings } from '../types';
+import { hasFeature } from '../versionFeatures';
 import { getRequestedLink, parseBody, type ApiRequest, type ApiRoute } from './apiRequest';
+import { isConditionValid } from './isConditionValid';
 import { longUrlSchema } from './linkWrites';
-
-const CONDITION_FEATURES = new Map<string, Feature>([
-  ['device', 'redirectRules'],
-  ['language', 'redirectRules'],
-  ['query-param', 'redirectRules'],
-  ['ip-address', 'ipAddressCondition'],
-  ['geolocation-country-code', 'geolocationConditions'],
-  ['geolocation-city-name', 'geolocationConditions'],
-  ['any-value-query-param', 'valuelessQueryConditions'],
-  ['valueless-query-param', 'valuelessQueryConditions'],
-  ['before-date', 'dateConditions'],
-  ['after-date', 'dateConditions'],
-  ['browser', 'browserCondition'],
-]);
 
 const conditionSchema = z.object({
   type: z.string(),
@@ -30,6 +18,13 @@ const rulesSchema = z.object({
     .array(z.object({ longUrl: longUrlSchema, conditions: z.array(conditionSchema) }))
     .default([]),
 });
+
+function isRuleValid({ conditions }: FakeRedirectRule, settings: ServerSettings): boolean {
+  if (conditions.length === 0) {
+    return hasFeature(settings, 'rulesWithoutConditions');
+  }
+  return conditions.every(condition => isConditionValid(condition, settings));
+}
 
 function getRules(request: ApiRequest, context: ServerContext): Reply {
   const link = getRequestedLink(request, context);
@@ -50,11 +45,8 @@ function getRules(request: ApiRequest, context: ServerContext): Reply {
 function setRules(request: ApiRequest, context: ServerContext): Reply {
   const link = getRequestedLink(request, context);
   const { redirectRules } = parseBody(rulesSchema, request.body);
-  for (const { type } of redirectRules.flatMap(rule => rule.conditions)) {
-    const feature = CONDITION_FEATURES.get(type);
-    if (!feature || !hasFeature(context.settings, feature)) {
-      throw createInvalidDataError(['redirectRules']);
-    }
+  if (!redirectRules.every(rule => isRuleValid(rule, context.settings))) {
+    throw createInvalidDataError(['redirectRules']);
   }
   context.store.updateLink(link, { redirectRules });
   return getRules(request, context);

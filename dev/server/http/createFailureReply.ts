@@ -7,7 +7,7 @@ const PARTIAL_REPLY = createJsonReply({ data: [], pagination: { currentPage: 1, 
 
 function getDefaultProblemType(status: number, { path }: LoggedRequest): string | undefined {
   const isTagRequest = path.startsWith('/tags');
-  const typesByStatus: Record<number, string> = {
+  const typesByStatus: Partial<Record<number, string>> = {
     400: 'invalid-data',
     401: 'invalid-api-key',
     404: path.startsWith('/short-urls/') ? 'short-url-not-found' : 'not-found',

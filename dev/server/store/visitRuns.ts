@@ -19,7 +19,7 @@ export interface StoredVisit {
   ordinal: number;
 }
 
-/** A sequence of visits in ascending date order, with random access. */
+/** A sequence of visits in ascending order of date, then of batch id, with random access. */
 export interface VisitRun {
   length: number;
   getSecond: (index: number) => number;
@@ -87,7 +87,11 @@ function createStoredRun(batches: VisitBatch[]): VisitRun {
 
 export function createVisitRuns(batches: VisitBatch[]): VisitRun[] {
   return [
-    createStoredRun(batches.filter(batch => batch.count <= MAX_STORED_BATCH_SIZE)),
+    createStoredRun(
+      batches
+        .filter(batch => batch.count <= MAX_STORED_BATCH_SIZE)
+        .sort((batch, other) => batch.id - other.id),
+    ),
     ...batches.filter(batch => batch.count > MAX_STORED_BATCH_SIZE).map(createComputedRun),
   ].filter(run => run.length > 0);
 }

@@ -1,6 +1,7 @@
 import { get } from 'node:http';
 import type { LinkRef } from '../types';
-import { HUMAN_USER_AGENTS } from './visitorProfiles';
+
+const DESKTOP_USER_AGENT = 'Mozilla/5.0 (X11; Linux x86_64; rv:140.0) Gecko/20100101 Firefox/140.0';
 
 export interface VisitorHeaders {
   userAgent?: string;
@@ -16,7 +17,7 @@ export interface ShortUrlResponse {
 export function requestShortUrl(
   baseUrl: string,
   link: LinkRef,
-  { userAgent = HUMAN_USER_AGENTS[0][1], referer }: VisitorHeaders = {},
+  { userAgent = DESKTOP_USER_AGENT, referer }: VisitorHeaders = {},
 ): Promise<ShortUrlResponse> {
   const { shortCode, domain } = typeof link === 'string' ? { shortCode: link, domain: null } : link;
   const path = shortCode.split('/').map(encodeURIComponent).join('/');

@@ -1,5 +1,5 @@
 import { URLSearchParams } from 'node:url';
-import type { FakeLink, FakeRedirectRule } from '../types';
+import type { FakeLink, FakeRedirectCondition } from '../types';
 
 export interface Visitor {
   userAgent: string;
@@ -8,20 +8,24 @@ export interface Visitor {
   date: Date;
 }
 
-function getDeviceType(userAgent: string): string {
-  if (/iPhone|iPad/.test(userAgent)) {
-    return 'ios';
-  }
-  return userAgent.includes('Android') ? 'android' : 'desktop';
-}
+const DEVICE_PATTERNS = new Map([
+  ['ios', /iPhone|iPad/],
+  ['android', /Android/],
+  ['mobile', /iPhone|iPad|Android/],
+  ['windows', /Windows/],
+  ['macos', /Macintosh/],
+  ['linux', /X11; Linux/],
+  ['chromeos', /CrOS/],
+  ['desktop', /Windows|Macintosh|X11/],
+]);
 
 /** Conditions on the address, the location or the browser never match. */
-function matchesCondition(condition: FakeRedirectRule['conditions'][number], visitor: Visitor): boolean {
+function matchesCondition(condition: FakeRedirectCondition, visitor: Visitor): boolean {
   const matchValue = condition.matchValue ?? '';
   const parameterValue = new URLSearchParams(visitor.queryString).get(condition.matchKey ?? '');
   switch (condition.type) {
     case 'device':
-      return getDeviceType(visitor.userAgent) === matchValue;
+      return DEVICE_PATTERNS.get(matchValue)?.test(visitor.userAgent) ?? false;
     case 'language':
       return visitor.acceptLanguage.toLowerCase().startsWith(matchValue.toLowerCase());
     case 'query-param':
