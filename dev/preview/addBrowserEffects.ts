@@ -15,7 +15,7 @@ function showSavedImage(view: unknown): void {
 
 /** The stand-ins only record calls. The returned services also make each result visible to a person. */
 export function addBrowserEffects(services: DeviceServices): DeviceServices {
-  const { clipboard, linking, photoLibrary, sharing } = services;
+  const { clipboard, lifecycle, linking, photoLibrary, sharing } = services;
 
   return {
     ...services,
@@ -25,6 +25,13 @@ export function addBrowserEffects(services: DeviceServices): DeviceServices {
         clipboard.writeText(text);
         // The browser refuses without permission or focus; the stand-in has the text either way.
         navigator.clipboard.writeText(text).catch(() => undefined);
+      },
+    },
+    lifecycle: {
+      ...lifecycle,
+      closeShareSheet: () => {
+        lifecycle.closeShareSheet();
+        showSystemNotice({ message: 'A phone would now return to the sharing app.' });
       },
     },
     linking: {

@@ -10,12 +10,10 @@ function createDirectoryPattern(directoryName) {
   return new RegExp(`^${directoryPath.replace(/[^\w/]/g, '\\$&')}`);
 }
 
+/** Selects react-native-web as the renderer and keeps `.native.js` files out of the bundle. */
 function resolveRequest(context, moduleName, platform) {
-  // React Navigation's browser variant of this hook uses the address bar and ignores the app's URL source.
-  const preferNativePlatform = moduleName === './useLinking';
-
   return context.resolveRequest(
-    { ...context, preferNativePlatform },
+    { ...context, preferNativePlatform: false },
     moduleName === 'react-native' ? 'react-native-web' : moduleName,
     platform,
   );

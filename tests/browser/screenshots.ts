@@ -7,6 +7,9 @@ const PHONES = [
   { viewport: { width: 320, height: 568 }, insets: { top: 20, bottom: 0 } },
 ];
 
+// The browser outlines the control that a dialog focuses, which a phone does not.
+const PHONE_STYLE = '* { outline: none !important; }';
+
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const scene of allScenes) {
@@ -22,7 +25,10 @@ for (const scene of allScenes) {
 
       for (const colorScheme of COLOR_SCHEMES) {
         await applyColorScheme(page, colorScheme);
-        await page.screenshot({ path: `build/screenshots/${imageName}-${colorScheme}.png` });
+        await page.screenshot({
+          path: `build/screenshots/${imageName}-${colorScheme}.png`,
+          style: PHONE_STYLE,
+        });
       }
     });
   }

@@ -88,6 +88,11 @@
   align-items: end;
 }
 
+.panel .row {
+  flex-wrap: wrap;
+  align-items: center;
+}
+
 .panel label {
   display: grid;
   flex: 1;
@@ -98,10 +103,9 @@
 .panel label.checkbox {
   display: flex;
   align-items: center;
-  align-self: center;
 }
 
-.panel :is(input[type='text'], select, button) {
+.panel :where(input[type='text'], select, button) {
   box-sizing: border-box;
   min-width: 0;
   height: 34px;
