@@ -123,7 +123,7 @@ export function createDataMethods(context: ServerContext): DataMethods {
       context.store.addVisits(type, input, context.settings.getNow());
     },
     addDomain: domain => {
-      context.store.domains.add(domain);
+      context.store.addDomain(domain);
     },
     addTags: names => {
       context.store.addTags(names);

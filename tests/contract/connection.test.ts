@@ -38,4 +38,13 @@ describeContract('connecting', fixture => {
 
     expect(await fixture.client.listDomains()).toContainEqual({ authority: SECOND_DOMAIN, isDefault: false });
   });
+
+  it('stops listing a domain when its last link is deleted', async () => {
+    await fixture.client.deleteLink(await fixture.createLink({ domain: SECOND_DOMAIN }));
+
+    expect(await fixture.client.listDomains()).not.toContainEqual({
+      authority: SECOND_DOMAIN,
+      isDefault: false,
+    });
+  });
 });

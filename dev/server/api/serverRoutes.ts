@@ -14,7 +14,7 @@ function getHealth(_request: ApiRequest, { settings }: ServerContext): Reply {
 }
 
 function listDomains(_request: ApiRequest, { settings, store }: ServerContext): Reply {
-  const domains = new Set([settings.defaultDomain, ...Array.from(store.domains).sort()]);
+  const domains = new Set([settings.defaultDomain, ...store.listDomains()]);
   const data = Array.from(domains, domain => ({
     domain,
     isDefault: domain === settings.defaultDomain,

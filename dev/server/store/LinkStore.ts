@@ -21,7 +21,8 @@ function getLinkKey(domain: string | null, shortCode: string): string {
 }
 
 export class LinkStore {
-  readonly domains = new Set<string>();
+  /** Shlink lists a domain without links only if it is configured with redirects. */
+  private readonly configuredDomains = new Set<string>();
   readonly tags = new Set<string>();
   readonly orphanBatches: VisitBatch[] = [];
   private readonly links = new Map<string, StoredLink>();
@@ -43,6 +44,19 @@ export class LinkStore {
   /** Oldest first. */
   listLinks(): StoredLink[] {
     return Array.from(this.links.values());
+  }
+
+  /** The non-default domains, sorted. */
+  listDomains(): string[] {
+    return this.getCachedResult(['domains'], () => {
+      const linkDomains = this.listLinks().flatMap(link => link.domain ?? []);
+      return Array.from(new Set([...this.configuredDomains, ...linkDomains])).sort();
+    });
+  }
+
+  addDomain(domain: string): void {
+    this.configuredDomains.add(domain);
+    this.invalidateCache();
   }
 
   findLink(domain: string | null, shortCode: string): StoredLink | undefined {
@@ -79,9 +93,6 @@ export class LinkStore {
       visitsSummary: { total: 0, nonBots: 0, bots: 0 },
     };
     this.links.set(key, link);
-    if (link.domain !== null) {
-      this.domains.add(link.domain);
-    }
     this.invalidateCache();
     return link;
   }

@@ -18,7 +18,7 @@ export function handleVisit(request: Request, context: ServerContext): Reply {
   const { store, settings } = context;
   const now = settings.getNow();
   const shortCode = [request.params.shortCode ?? []].flat().join('/');
-  const domain = store.domains.has(request.host) ? request.host : null;
+  const domain = store.listDomains().includes(request.host) ? request.host : null;
   const userAgent = request.get('User-Agent') ?? '';
   const queryString = request.originalUrl.split('?').slice(1).join('?');
 
