@@ -24,6 +24,8 @@ export function setClock(now: Date | string) {
 /** Returns a function that expires the timeout of every request started since this call. */
 export function captureRequestTimeouts(): () => void {
   const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+  // Testing Library reads this flag as fake timers and would advance them while it waits.
+  Object.assign(setTimeoutSpy, { _isMockFunction: false });
   return () => {
     const requestTimers = setTimeoutSpy.mock.calls.filter(([, delayMs]) => delayMs === REQUEST_TIMEOUT_MS);
     setTimeoutSpy.mockClear();

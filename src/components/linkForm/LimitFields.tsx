@@ -1,9 +1,9 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { AppText } from '../ui/AppText';
 import { AppTextInput } from '../ui/AppTextInput';
+import { FormField } from '../ui/FormField';
 import { GroupRow } from '../ui/GroupRow';
 import { RowGroup } from '../ui/RowGroup';
 import { ClearableRow } from './ClearableRow';
@@ -23,8 +23,11 @@ export function LimitFields({ control }: LimitFieldsProps): React.JSX.Element {
   const label = t('linkForm.maxVisits.label');
 
   return (
-    <View style={styles.container}>
-      <RowGroup title={t('linkForm.limitsTitle')}>
+    <FormField
+      label={t('linkForm.limitsTitle')}
+      hint={value === '' ? undefined : t('linkForm.maxVisits.hint')}
+    >
+      <RowGroup>
         <DateRow control={control} name="validUntil" />
         <ClearableRow
           label={label}
@@ -51,16 +54,10 @@ export function LimitFields({ control }: LimitFieldsProps): React.JSX.Element {
           />
         </ClearableRow>
       </RowGroup>
-      {value !== '' && (
-        <AppText variant="caption" color="textMuted">
-          {t('linkForm.maxVisits.hint')}
-        </AppText>
-      )}
-    </View>
+    </FormField>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { gap: 6 },
   input: { textAlign: 'right' },
 });

@@ -15,5 +15,6 @@ export function SlugPrefix({ text }: SlugPrefixProps): React.JSX.Element {
 }
 
 const styles = StyleSheet.create({
-  prefix: { maxWidth: '60%' },
+  // The input beside it has no line height, and only equal line heights share a baseline.
+  prefix: { maxWidth: '60%', lineHeight: undefined },
 });
