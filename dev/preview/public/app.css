@@ -42,6 +42,49 @@ svg text,
   padding: 47px 0 34px !important;
 }
 
+/* On a phone, text shrinks only if its style says so. :where() lets that style take precedence. */
+:where(div[dir], h1[dir]) {
+  flex-shrink: 0;
+  max-width: 100%;
+}
+
+/* A native stack header insets the buttons beside its title. The back arrow has its own margin. */
+div:has(+ div[style*='max-width'] > h1) > :not(:has(img)) {
+  margin-left: 16px;
+}
+
+div[style*='max-width']:has(> h1) + div > :last-child {
+  margin-right: 16px;
+}
+
+/* react-native-web draws a teal Material switch and ignores thumbColor while it is on. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+div:has(> input[role='switch']) > div:first-child {
+  height: 100% !important;
+  border-radius: 16px !important;
+}
+
+div:has(> input[role='switch']) > div:nth-child(2) {
+  left: 2px !important;
+  width: 27px !important;
+  height: 27px !important;
+  margin: 2px 0 !important;
+  background: #fff !important;
+}
+
+div:has(> input[role='switch']:checked) > div:nth-child(2) {
+  left: 22px !important;
+}
+
+/* Aligns an input's text with the prefix beside it. */
+input[dir] {
+  line-height: 20px;
+}
+
 .system-notice {
   position: fixed;
   inset: 54px 12px auto;
