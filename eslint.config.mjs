@@ -16,7 +16,7 @@ export default defineConfig(
   reactHooks.configs.flat.recommended,
   {
     files: ['**/*.{js,mjs}'],
-    languageOptions: { globals: globals.node },
+    languageOptions: { globals: globals.node, parserOptions: { ecmaFeatures: { jsx: true } } },
   },
   {
     files: ['**/*.{ts,tsx}'],

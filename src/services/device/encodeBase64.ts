@@ -1,7 +1,3 @@
-// Hermes has these globals, but React Native's type definitions omit them.
-declare const TextEncoder: new () => { encode: (text: string) => Uint8Array };
-declare function btoa(binaryText: string): string;
-
 /** `btoa` accepts only code points up to 255, so it receives the UTF-8 bytes of `text`. */
 export function encodeBase64(text: string): string {
   const bytes = new TextEncoder().encode(text);
