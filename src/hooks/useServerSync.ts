@@ -4,9 +4,10 @@ import { useDeviceServices } from '../contexts/DeviceServicesContext';
 import { selectActiveServerId } from '../store/serversSlice';
 import { refreshServerDetails } from '../store/serverThunks';
 import { selectSyncCount, syncRequested } from '../store/sessionSlice';
+import { retryFailedWrites } from '../store/storageThunks';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 
-/** Requests a sync when the app comes to the foreground, and checks the active server on every sync. */
+/** Requests a sync when the app comes to the foreground, and checks the active server and the storage on every sync. */
 export function useServerSync(): void {
   const dispatch = useAppDispatch();
   const { lifecycle } = useDeviceServices();
@@ -20,4 +21,8 @@ export function useServerSync(): void {
     void dispatch(refreshServerDetails(abortController.signal));
     return () => abortController.abort();
   }, [dispatch, serverId, syncCount]);
+
+  useEffect(() => {
+    void dispatch(retryFailedWrites());
+  }, [dispatch, syncCount]);
 }

@@ -6,8 +6,10 @@ import { useTranslation } from 'react-i18next';
 import { useAppearance } from '../contexts/AppearanceContext';
 import { useAppSelector } from '../hooks/useAppStore';
 import { useServerSync } from '../hooks/useServerSync';
+import { AddServerScreen } from '../screens/AddServerScreen';
 import { CreateLinkScreen } from '../screens/CreateLinkScreen';
 import { EditLinkScreen } from '../screens/EditLinkScreen';
+import { EditServerScreen } from '../screens/EditServerScreen';
 import { LinkDetailScreen } from '../screens/LinkDetailScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { selectActiveServerId } from '../store/serversSlice';
@@ -59,6 +61,16 @@ export function AppNavigator(): React.JSX.Element {
               name="EditLink"
               component={EditLinkScreen}
               options={{ title: t('linkForm.editTitle'), headerLeft: () => <HeaderCancelButton /> }}
+            />
+            <Stack.Screen
+              name="AddServer"
+              component={AddServerScreen}
+              options={{ title: t('servers.add'), headerLeft: () => <HeaderCancelButton /> }}
+            />
+            <Stack.Screen
+              name="EditServer"
+              component={EditServerScreen}
+              options={{ title: t('servers.edit'), headerLeft: () => <HeaderCancelButton /> }}
             />
           </Stack.Group>
         )}

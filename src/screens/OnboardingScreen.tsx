@@ -1,5 +1,5 @@
-import { View } from 'react-native';
+import { ServerForm } from '../components/serverForm/ServerForm';
 
 export function OnboardingScreen(): React.JSX.Element {
-  return <View />;
+  return <ServerForm savedServer={null} isOnboarding />;
 }

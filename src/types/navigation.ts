@@ -16,6 +16,8 @@ export type RootStackParamList = {
   /** The parameters fill in the form. */
   CreateLink: { url?: string; slug?: string; domain?: string | null } | undefined;
   EditLink: LinkIdentifier;
+  AddServer: undefined;
+  EditServer: { serverId: string };
 };
 
 export type RootNavigation = NativeStackNavigationProp<RootStackParamList>;

@@ -4,9 +4,10 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { getErrorMessage } from '../../localization/getErrorMessage';
 import { selectActiveServer, selectIsOffline } from '../../store/serversSlice';
-import { selectHasUnsavedChanges, syncRequested } from '../../store/sessionSlice';
+import { syncRequested } from '../../store/sessionSlice';
 import type { ShlinkError } from '../../types/errors';
 import { NoticeBar } from '../ui/NoticeBar';
+import { StorageWriteNotice } from './StorageWriteNotice';
 
 interface ConnectionNoticeProps {
   /** The failure of the screen's own request, shown unless the server's status explains it. */
@@ -16,13 +17,12 @@ interface ConnectionNoticeProps {
 }
 
 /** The bar above content that may be out of date. It renders nothing while all is well. */
-export function ConnectionNotice({ error, offlineMessage }: ConnectionNoticeProps): React.JSX.Element | null {
+export function ConnectionNotice({ error, offlineMessage }: ConnectionNoticeProps): React.JSX.Element {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
   const isOffline = useAppSelector(selectIsOffline);
   const isUnauthorized = useAppSelector(state => selectActiveServer(state)?.status === 'unauthorized');
-  const hasUnsavedChanges = useAppSelector(selectHasUnsavedChanges);
   const retryAction = { label: t('common.retry'), onPress: () => void dispatch(syncRequested()) };
 
   if (isOffline) {
@@ -57,7 +57,5 @@ export function ConnectionNotice({ error, offlineMessage }: ConnectionNoticeProp
       />
     );
   }
-  return hasUnsavedChanges ? (
-    <NoticeBar tone="danger" icon="save-outline" message={t('app.storageWriteFailed')} action={retryAction} />
-  ) : null;
+  return <StorageWriteNotice />;
 }

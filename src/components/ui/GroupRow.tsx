@@ -10,6 +10,7 @@ import { PressableOpacity } from './PressableOpacity';
 export interface GroupRowProps {
   label: string;
   icon?: IconName;
+  iconSize?: number;
   caption?: string;
   value?: string;
   valueColor?: ColorName;
@@ -24,6 +25,7 @@ export interface GroupRowProps {
 export function GroupRow({
   label,
   icon,
+  iconSize,
   caption,
   value,
   valueColor = 'textMuted',
@@ -37,7 +39,7 @@ export function GroupRow({
   const rowStyle = [styles.row, isDisabled && styles.disabled];
   const content = (
     <>
-      {icon && <Icon name={icon} color={tone ?? 'textMuted'} />}
+      {icon && <Icon name={icon} size={iconSize} color={tone ?? 'textMuted'} />}
       <View style={styles.texts}>
         <View style={styles.labels}>
           <AppText variant={tone ? 'bodyStrong' : 'body'} color={tone}>

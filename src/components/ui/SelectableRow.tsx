@@ -11,6 +11,8 @@ interface SelectableRowProps {
   isSelected: boolean;
   onPress: () => void;
   caption?: string;
+  /** Moves below the labels if it does not fit beside them. */
+  badge?: React.ReactNode;
   trailingText?: string;
   /** Rendered beside the pressable area, so it may contain its own buttons. */
   trailing?: React.ReactNode;
@@ -24,6 +26,7 @@ export function SelectableRow({
   isSelected,
   onPress,
   caption,
+  badge,
   trailingText,
   trailing,
   isInset = false,
@@ -34,18 +37,21 @@ export function SelectableRow({
         role={role}
         aria-checked={isSelected}
         onPress={onPress}
-        style={[styles.touchTarget, isInset && styles.inset]}
+        style={[styles.touchTarget, isInset && styles.inset, Boolean(trailing) && styles.beforeTrailing]}
       >
         <SelectionMark isSelected={isSelected} />
-        <View style={styles.labels}>
-          <AppText variant="bodyStrong" numberOfLines={2}>
-            {label}
-          </AppText>
-          {caption ? (
-            <AppText variant="caption" color="textMuted" numberOfLines={1}>
-              {caption}
+        <View style={styles.content}>
+          <View style={styles.labels}>
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {label}
             </AppText>
-          ) : null}
+            {caption ? (
+              <AppText variant="caption" color="textMuted" numberOfLines={1}>
+                {caption}
+              </AppText>
+            ) : null}
+          </View>
+          {badge}
         </View>
         {trailingText ? (
           <AppText variant="caption" color="textMuted">
@@ -68,5 +74,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacingScale.md,
   },
   inset: { paddingHorizontal: 14 },
-  labels: { flex: 1 },
+  beforeTrailing: { paddingRight: 0 },
+  content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacingScale.xs },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0 },
 });

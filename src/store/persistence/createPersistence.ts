@@ -33,6 +33,8 @@ export interface Persistence {
   restore: () => Promise<Result<StoredState, StorageFailure>>;
   /** Resolves when every pending write has finished or failed. */
   flush: () => Promise<void>;
+  /** redux-persist writes a slice again only when it changes. */
+  retryFailedWrites: () => Promise<void>;
   discardSlice: (key: StoredSliceKey) => Promise<void>;
 }
 
@@ -42,6 +44,8 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
   let store: Store | undefined;
   let persistor: Persistor | undefined;
   let storedState: StoredState | undefined;
+  /** The latest value of each slice whose write is pending or has failed. */
+  const unconfirmedValues = new Map<StoredSliceKey, string>();
 
   function persistSlice<Slice>(
     key: StoredSliceKey,
@@ -61,17 +65,18 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
   }
 
   /** redux-persist hides failed writes. The user must learn of one that would lose servers or settings. */
+  async function writeSlice(key: StoredSliceKey, value: string): Promise<void> {
+    unconfirmedValues.set(key, value);
+    const isSaved = await storage.setItem(KEY_PREFIX + key, value).then(
+      () => true,
+      () => false,
+    );
+    if (isSaved && unconfirmedValues.get(key) === value) unconfirmedValues.delete(key);
+    store?.dispatch(sliceWriteFinished({ key, isSaved }));
+  }
+
   function createReportingStorage(key: StoredSliceKey): KeyValueStorage {
-    return {
-      ...storage,
-      async setItem(storageKey, value) {
-        const isSaved = await storage.setItem(storageKey, value).then(
-          () => true,
-          () => false,
-        );
-        store?.dispatch(sliceWriteFinished({ key, isSaved }));
-      },
-    };
+    return { ...storage, setItem: (_storageKey, value) => writeSlice(key, value) };
   }
 
   return {
@@ -99,6 +104,9 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
     },
     async flush() {
       await persistor?.flush();
+    },
+    async retryFailedWrites() {
+      await Promise.all([...unconfirmedValues].map(([key, value]) => writeSlice(key, value)));
     },
     discardSlice: key => storage.removeItem(KEY_PREFIX + key),
   };

@@ -1,0 +1,5 @@
+import type { AppThunk } from './types';
+
+export function retryFailedWrites(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { persistence }) => persistence.retryFailedWrites();
+}
