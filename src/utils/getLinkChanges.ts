@@ -1,8 +1,10 @@
+import { isSameSecond } from 'date-fns/isSameSecond';
+
 import type { LinkChanges, LinkFields } from '../types/links';
 
-/** The server reports a date in its own time zone, so equal instants can have different text. */
+/** The server reports dates in whole seconds and in its own time zone, so equal dates can differ as text. */
 function isSameInstant(first: string | null, second: string | null): boolean {
-  return first === null || second === null ? first === second : Date.parse(first) === Date.parse(second);
+  return first === null || second === null ? first === second : isSameSecond(first, second);
 }
 
 function hasSameTags(first: string[], second: string[]): boolean {

@@ -210,6 +210,21 @@ describe('a failed request', () => {
     expect(server.listLinks()).toMatchObject([{ title: 'Spring sale', tags: ['promo'], maxVisits: 5 }]);
   });
 
+  it('applies an option that was reset after an attempt that the server saved', async () => {
+    server.failNextRequest({ method: 'POST', status: 500, afterCommit: true });
+    await openCreateForm(server);
+    fillFields({ 'Long URL': LONG_URL });
+    fireEvent.press(screen.getByText('More options'));
+    fireEvent(screen.getByLabelText('Allow crawling'), 'valueChange', true);
+    pressSave();
+    await screen.findByText('Server error, try again');
+
+    fireEvent(screen.getByLabelText('Allow crawling'), 'valueChange', false);
+    await saveForm();
+
+    expect(server.listLinks()).toMatchObject([{ crawlable: false }]);
+  });
+
   it('creates no duplicate when the server saved the link but its response timed out', async () => {
     await openCreateForm(server);
     await screen.findByText('s.example.com/');

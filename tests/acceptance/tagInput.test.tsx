@@ -1,5 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen } from '@testing-library/react-native';
 
+import { AppProviders } from '../../src/components/AppProviders';
+import { TagInput } from '../../src/components/tags/TagInput';
+import { createConnectedStore } from '../support/createTestStore';
 import { fillFields, openCreateForm } from '../support/linkForm';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 
@@ -71,6 +74,20 @@ describe('the tag input', () => {
     fillFields({ Tags: '29999' });
 
     expect(await screen.findByLabelText('Add tag tag-29999')).toBeOnTheScreen();
+  });
+
+  it('suggests tags without a navigator', async () => {
+    server.addTags(['shop']);
+    const { services, store } = await createConnectedStore(server);
+    render(
+      <AppProviders services={services} store={store}>
+        <TagInput value={{ tags: [], text: '' }} onChange={jest.fn()} />
+      </AppProviders>,
+    );
+
+    fireEvent(screen.getByLabelText('Tags'), 'focus');
+
+    expect(await screen.findByLabelText('Add tag shop')).toBeOnTheScreen();
   });
 
   it('offers a new tag while the tags of the server cannot be loaded', async () => {

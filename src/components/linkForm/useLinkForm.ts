@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useForm, type Control, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import type { Result, ShlinkError } from '../../types/errors';
 import type { ShortLink } from '../../types/links';
@@ -61,6 +62,7 @@ export function useLinkForm({
 
     await form.handleSubmit(
       async parsedForm => {
+        Keyboard.dismiss();
         const result = await saveLink(parsedForm);
         isLockedRef.current = result.ok;
         if (result.ok) {

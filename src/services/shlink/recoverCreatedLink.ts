@@ -1,6 +1,8 @@
-import type { LinkChanges, LinkDraft, ShortLink } from '../../types/links';
+import type { LinkDraft, ShortLink } from '../../types/links';
 import type { ShlinkClient } from '../../types/shlinkClient';
+import { getLinkChanges } from '../../utils/getLinkChanges';
 import { getLinkKey } from '../../utils/getLinkKey';
+import { DEFAULT_LINK_FIELDS } from '../../utils/linkFormValues';
 
 /** The phone's clock may be ahead of the server's. */
 const CLOCK_SKEW_TOLERANCE_MS = 10 * 60 * 1000;
@@ -28,7 +30,12 @@ export async function recoverCreatedLink(
   if (!link) {
     return null;
   }
-  const changes = getMissingFields(link, draft);
+  // Without a title in the draft, the link keeps the one that the server resolved.
+  const changes = getLinkChanges(link, {
+    ...DEFAULT_LINK_FIELDS,
+    ...draft,
+    title: draft.title ?? link.title,
+  });
   return Object.keys(changes).length === 0 ? link : client.updateLink(link, changes);
 }
 
@@ -36,27 +43,4 @@ function matchesDraft(link: ShortLink, { longUrl, domain, customSlug }: LinkDraf
   // A server in loose mode lowercases new slugs.
   const hasSlug = !customSlug || link.shortCode.toLowerCase() === customSlug.toLowerCase();
   return link.longUrl === longUrl && link.domain === (domain ?? null) && hasSlug;
-}
-
-function getMissingFields(link: ShortLink, draft: LinkDraft): LinkChanges {
-  const { title, tags = [], validSince = null, validUntil = null, maxVisits = null } = draft;
-  const { forwardQuery = link.forwardQuery, crawlable = link.crawlable } = draft;
-  const hasSameTags = tags.length === link.tags.length && tags.every(tag => link.tags.includes(tag));
-  return {
-    // Without a title in the draft, the link keeps the one that the server resolved.
-    ...(title && title !== link.title && { title }),
-    ...(!hasSameTags && { tags }),
-    ...(!isSameSecond(validSince, link.validSince) && { validSince }),
-    ...(!isSameSecond(validUntil, link.validUntil) && { validUntil }),
-    ...(maxVisits !== link.maxVisits && { maxVisits }),
-    ...(forwardQuery !== link.forwardQuery && { forwardQuery }),
-    ...(crawlable !== link.crawlable && { crawlable }),
-  };
-}
-
-function isSameSecond(first: string | null, second: string | null): boolean {
-  if (first === null || second === null) {
-    return first === second;
-  }
-  return Math.abs(Date.parse(first) - Date.parse(second)) < 1000;
 }
