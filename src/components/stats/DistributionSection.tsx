@@ -25,7 +25,7 @@ export function DistributionSection({
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const { palette } = useAppearance();
-  const entryWidth = useWindowDimensions().fontScale > MAX_TWO_COLUMN_FONT_SCALE ? '100%' : '46%';
+  const { fontScale } = useWindowDimensions();
   const distribution = getVisitDistribution(topLinks, serverTotal);
   if (!distribution) {
     return null;
@@ -39,6 +39,7 @@ export function DistributionSection({
     })),
     { name: t('stats.distribution.otherLinks'), count: distribution.otherCount, color: palette.neutral },
   ].filter(({ count }) => count > 0);
+  const entryWidth = segments.length > 1 && fontScale <= MAX_TWO_COLUMN_FONT_SCALE ? '46%' : '100%';
 
   return (
     <Section title={t('stats.distribution.title')}>

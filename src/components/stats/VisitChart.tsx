@@ -1,6 +1,6 @@
 import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { LineChart, type CartesianChartTheme, type LineChartSeries } from 'react-native-chart-kit/v2';
@@ -24,7 +24,7 @@ interface VisitChartProps {
   days: DailyVisits[];
 }
 
-export function VisitChart({ days }: VisitChartProps): React.JSX.Element {
+export const VisitChart = memo(function VisitChart({ days }: VisitChartProps): React.JSX.Element {
   const { t } = useTranslation();
   const { formatCount, formatShortDate } = useFormatters();
   const { palette } = useAppearance();
@@ -90,7 +90,7 @@ export function VisitChart({ days }: VisitChartProps): React.JSX.Element {
       {selectedEntry && <ChartTooltip entry={selectedEntry} pointX={selection.x} chartWidth={width} />}
     </View>
   );
-}
+});
 
 /** Bots come first, so that the human line is drawn over them where both are equal. */
 function buildSeries(palette: Palette): LineChartSeries<ChartPoint>[] {
@@ -118,5 +118,10 @@ function buildTheme(palette: Palette): CartesianChartTheme {
 
 const styles = StyleSheet.create({
   // The negative margins offset the padding that the library draws around the plot.
-  container: { height: CHART_HEIGHT, marginHorizontal: -spacingScale.sm, marginVertical: -spacingScale.sm },
+  container: {
+    height: CHART_HEIGHT,
+    marginLeft: -spacingScale.sm,
+    marginRight: -spacingScale.xs,
+    marginVertical: -spacingScale.sm,
+  },
 });

@@ -10,10 +10,8 @@ import {
 import { getLocalDay, getLocalDayRange, getRecentRange, listLocalDays } from '../../../utils/localDays';
 import { countDailyVisits } from './countDailyVisits';
 import { countVisits, type VisitSource } from './countVisits';
+import { shouldDownloadRest } from './downloadCost';
 import { downloadRemainingVisits, downloadVisitSample, isSampleComplete } from './downloadVisits';
-
-/** Downloading this many visits takes as long as counting one day. See docs/performance.md. */
-const BREAK_EVEN_VISITS_PER_DAY = 150;
 
 export interface DailyVisitsRequest {
   dayCount: number;
@@ -43,11 +41,12 @@ export async function loadDailyVisits(
     return sortByDay([...validDays, ...(await countDailyVisits(source, { now, lowerBounds, onProgress }))]);
   }
 
+  const pageStartMs = Date.now();
   const firstPage = await downloadVisitSample(source, getRecentRange(now, dayCount));
+  const pageMs = Date.now() - pageStartMs;
   const finishedDays = pendingDays.filter(day => day !== today);
   const { olderDays, newerDays } = splitAtOldestVisit(finishedDays, firstPage);
-  const remainingCount = firstPage.totalCount - firstPage.visits.length;
-  const shouldDownload = remainingCount > 0 && remainingCount <= olderDays.length * BREAK_EVEN_VISITS_PER_DAY;
+  const shouldDownload = await shouldDownloadRest(source, firstPage, { dayCount: olderDays.length, pageMs });
   const sample = shouldDownload ? await downloadRemainingVisits(source, firstPage, onProgress) : firstPage;
   onSample?.(sample);
   if (isSampleComplete(sample)) {

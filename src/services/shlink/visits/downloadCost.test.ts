@@ -1,0 +1,10 @@
+import { isDownloadFaster } from './downloadCost';
+
+it.each([
+  ['counts on a slow connection without compression', { pageMs: 290, countMs: 80 }, false],
+  ['downloads from a server that compresses', { pageMs: 100, countMs: 80 }, true],
+  ['downloads on a connection with high latency', { pageMs: 810, countMs: 600 }, true],
+  ['counts on a local network', { pageMs: 60, countMs: 5 }, false],
+])('%s', (_description, durations, expectedResult) => {
+  expect(isDownloadFaster({ pageCount: 9, dayCount: 27 }, durations)).toBe(expectedResult);
+});
