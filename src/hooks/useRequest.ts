@@ -27,17 +27,20 @@ interface Outcome<Value> {
 }
 
 /**
- * Runs a request on mount, on every sync and when `createThunk` changes, so that must be memoized.
+ * Runs a request on mount, on every sync and when `createThunk` or `input` changes, so both must be memoized.
  * Starting a request aborts the previous one, and so does unmounting.
  */
-export function useRequest<Value>(createThunk: RequestThunkFactory<Value>): RequestState<Value> {
+export function useRequest<Value>(
+  createThunk: RequestThunkFactory<Value>,
+  input?: unknown,
+): RequestState<Value> {
   const dispatch = useAppDispatch();
   const syncCount = useAppSelector(selectSyncCount);
   const [reloadCount, setReloadCount] = useState(0);
   const [outcome, setOutcome] = useState<Outcome<Value>>();
   const attempt = useMemo(
-    () => ({ createThunk, syncCount, reloadCount }),
-    [createThunk, syncCount, reloadCount],
+    () => ({ createThunk, input, syncCount, reloadCount }),
+    [createThunk, input, syncCount, reloadCount],
   );
 
   useEffect(() => {

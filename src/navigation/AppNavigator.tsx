@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useAppearance } from '../contexts/AppearanceContext';
 import { useAppSelector } from '../hooks/useAppStore';
+import { useClipboardDetection } from '../hooks/useClipboardDetection';
 import { useServerSync } from '../hooks/useServerSync';
 import { AddServerScreen } from '../screens/AddServerScreen';
 import { CreateLinkScreen } from '../screens/CreateLinkScreen';
@@ -29,6 +30,7 @@ export function AppNavigator(): React.JSX.Element {
   const serverId = useAppSelector(selectActiveServerId);
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   useServerSync();
+  useClipboardDetection();
   useDeepLinks(navigationRef);
 
   return (

@@ -142,8 +142,12 @@ function requestScan({
       return CANCELLED;
     }
     const search = planLinkSearch(query, server);
-    const endOffset = Math.max(Math.ceil(minimumEndOffset / search.pageSize), 1) * search.pageSize;
-    return dispatch(runLinkRead(client => scanLinks(client, search, { startOffset, endOffset }), options));
+    const range = {
+      // The page size of a search changes if the server reports other domains between two pages.
+      startOffset: Math.floor(startOffset / search.pageSize) * search.pageSize,
+      endOffset: Math.max(Math.ceil(minimumEndOffset / search.pageSize), 1) * search.pageSize,
+    };
+    return dispatch(runLinkRead(client => scanLinks(client, search, range), options));
   };
 }
 

@@ -4,6 +4,7 @@ import type { LinkIdentifier, LinkQuery, ShortLink, TagSummary } from '../types/
 import { getLinkKey } from '../utils/getLinkKey';
 import { matchesQuery, sortLinks } from '../utils/linkQuery';
 import { selectIsOffline } from './serversSlice';
+import { selectSyncCount } from './sessionSlice';
 import type { RootState } from './types';
 
 export function selectLinkQuery(state: RootState): LinkQuery {
@@ -13,6 +14,16 @@ export function selectLinkQuery(state: RootState): LinkQuery {
 export function selectLink(state: RootState, link: LinkIdentifier): ShortLink | undefined {
   return state.links.entities[getLinkKey(link)];
 }
+
+/** `null` until the server has answered the current query. */
+export function selectListEndOffset(state: RootState): number | null {
+  return state.links.list?.endOffset ?? null;
+}
+
+export const selectHasSavedLinks = createSelector(
+  [selectEntities],
+  entities => Object.keys(entities).length > 0,
+);
 
 export function selectHasMoreLinks(state: RootState): boolean {
   const { list } = state.links;
@@ -37,10 +48,14 @@ const selectSortedSavedLinks = createSelector(
   (entities, sort) => sortLinks(Object.values(entities), sort),
 );
 
-const selectMatchingSavedLinks = createSelector([selectSortedSavedLinks, selectLinkQuery], (links, query) => {
-  const nowMs = Date.now();
-  return links.filter(link => matchesQuery(link, query, nowMs));
-});
+/** The sync count is an input because a refresh must apply `hideExpired` at the current time. */
+const selectMatchingSavedLinks = createSelector(
+  [selectSortedSavedLinks, selectLinkQuery, selectSyncCount],
+  (links, query) => {
+    const nowMs = Date.now();
+    return links.filter(link => matchesQuery(link, query, nowMs));
+  },
+);
 
 const selectLoadedLinks = createSelector(
   [selectEntities, (state: RootState) => state.links.list?.keys],

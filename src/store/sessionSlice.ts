@@ -11,6 +11,10 @@ export interface SessionState {
   syncCount: number;
   /** The keys of the slices whose latest write to storage failed. */
   unsavedSliceKeys: string[];
+  /** The URL for the clipboard banner. */
+  clipboardUrl: string | null;
+  /** Android's share sheet runs in this process, so the hidden app receives its foreground events. */
+  isShareSheetOpen: boolean;
 }
 
 const initialState: SessionState = {
@@ -18,6 +22,8 @@ const initialState: SessionState = {
   isNetworkConnected: true,
   syncCount: 0,
   unsavedSliceKeys: [],
+  clipboardUrl: null,
+  isShareSheetOpen: false,
 };
 
 const sessionSlice = createSlice({
@@ -35,6 +41,12 @@ const sessionSlice = createSlice({
     },
     syncRequested(state) {
       state.syncCount += 1;
+    },
+    clipboardUrlChanged(state, { payload }: PayloadAction<string | null>) {
+      state.clipboardUrl = payload;
+    },
+    shareSheetToggled(state, { payload: isOpen }: PayloadAction<boolean>) {
+      state.isShareSheetOpen = isOpen;
     },
     sliceWriteFinished(state, { payload }: PayloadAction<{ key: string; isSaved: boolean }>) {
       const wasSaved = !state.unsavedSliceKeys.includes(payload.key);
@@ -54,7 +66,13 @@ const sessionSlice = createSlice({
 });
 
 export const sessionReducer = sessionSlice.reducer;
-export const { startupStatusChanged, networkChanged, syncRequested, sliceWriteFinished } =
-  sessionSlice.actions;
+export const {
+  startupStatusChanged,
+  networkChanged,
+  syncRequested,
+  clipboardUrlChanged,
+  shareSheetToggled,
+  sliceWriteFinished,
+} = sessionSlice.actions;
 export const { selectStartupStatus, selectIsNetworkConnected, selectSyncCount, selectHasUnsavedChanges } =
   sessionSlice.selectors;

@@ -26,6 +26,8 @@ export interface Page<Item> {
 /** The query's fields are sent as given; an omitted field does not filter. */
 export interface LinkPageRequest extends PageRequest, Partial<LinkQuery> {
   createdSince?: Date;
+  /** Inclusive, like `createdSince`. */
+  createdUntil?: Date;
 }
 
 export interface VisitPageRequest extends PageRequest {

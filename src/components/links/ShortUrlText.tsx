@@ -9,6 +9,8 @@ interface ShortUrlTextProps {
   link: Pick<ShortLink, 'shortUrl' | 'shortCode'>;
   hostVariant?: TextVariant;
   slugVariant?: TextVariant;
+  /** `false` inside a control, whose own label the screen reader speaks. */
+  isAccessible?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -17,12 +19,18 @@ export function ShortUrlText({
   link,
   hostVariant = 'caption',
   slugVariant = 'captionStrong',
+  isAccessible = true,
   style,
 }: ShortUrlTextProps): React.JSX.Element {
   const { hostPart, shortCode } = splitShortUrl(link);
 
   return (
-    <View accessible aria-label={`${hostPart}${shortCode}`} style={[styles.line, style]}>
+    <View
+      accessible={isAccessible}
+      role="group"
+      aria-label={`${hostPart}${shortCode}`}
+      style={[styles.line, style]}
+    >
       <AppText variant={hostVariant} color="textMuted" numberOfLines={1} style={styles.host}>
         {hostPart}
       </AppText>

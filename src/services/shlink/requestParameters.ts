@@ -60,6 +60,7 @@ export function buildLinkPageQuery(request: LinkPageRequest): QueryParameters {
     excludePastValidUntil: omitFalse(request.hideExpired),
     excludeMaxVisitsReached: omitFalse(request.hideLimitReached),
     startDate: request.createdSince && formatDateField('startDate', request.createdSince),
+    endDate: request.createdUntil && formatDateField('endDate', request.createdUntil),
     orderBy: request.sort && ORDER_BY_SORT[request.sort],
   };
 }

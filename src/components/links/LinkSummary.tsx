@@ -1,0 +1,57 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { spacingScale } from '../../styles/spacingScale';
+import type { LinkState, ShortLink } from '../../types/links';
+import { getLinkTitle } from '../../utils/getLinkTitle';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { LinkStateBadge } from './LinkStateBadge';
+import { LinkTagLine } from './LinkTagLine';
+import { ShortUrlText } from './ShortUrlText';
+
+interface LinkSummaryProps {
+  link: ShortLink;
+  state: LinkState;
+  formattedVisitCount: string;
+}
+
+/** The three lines of text in a row of the list. */
+export function LinkSummary({ link, state, formattedVisitCount }: LinkSummaryProps): React.JSX.Element {
+  const { fontScale } = useWindowDimensions();
+
+  return (
+    <View style={styles.summary}>
+      <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+        {getLinkTitle(link)}
+      </AppText>
+      <ShortUrlText link={link} hostVariant="body" slugVariant="bodyStrong" isAccessible={false} />
+      <View style={styles.facts}>
+        <View style={styles.visits}>
+          <Icon name="stats-chart-outline" size={13} />
+          <AppText variant="captionStrong" isTabular>
+            {formattedVisitCount}
+          </AppText>
+        </View>
+        <LinkStateBadge state={state} />
+        {link.tags.length > 0 && (
+          <LinkTagLine key={[fontScale, ...link.tags].join()} tags={link.tags} fontScale={fontScale} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { flex: 1, gap: 1 },
+  // A right-to-left title starts at the same edge as the lines below it.
+  title: { textAlign: 'left' },
+  facts: {
+    minHeight: 22,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: 6,
+    marginTop: spacingScale.xs,
+  },
+  visits: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs, marginRight: spacingScale.xs },
+});
