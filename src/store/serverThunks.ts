@@ -57,8 +57,10 @@ export function saveServer(
     await persistence.flush();
 
     // Until the new profile is stored, the next launch needs the replaced one's credentials.
-    if (replacedServer && !getState().session.unsavedSliceKeys.includes('servers')) {
-      await settleKeychainWrite(services.secureStorage.removeItem(replacedServer.apiKeyRef));
+    if (replacedServer) {
+      await persistence.runWhenStored('servers', () =>
+        settleKeychainWrite(services.secureStorage.removeItem(replacedServer.apiKeyRef)),
+      );
     }
     return result;
   };

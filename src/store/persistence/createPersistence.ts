@@ -35,6 +35,8 @@ export interface Persistence {
   flush: () => Promise<void>;
   /** redux-persist writes a slice again only when it changes. */
   retryFailedWrites: () => Promise<void>;
+  /** Runs `task` and waits for it, or postpones it until the slice's outstanding write has succeeded. */
+  runWhenStored: (key: StoredSliceKey, task: () => Promise<unknown>) => Promise<void>;
   discardSlice: (key: StoredSliceKey) => Promise<void>;
 }
 
@@ -46,6 +48,7 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
   let storedState: StoredState | undefined;
   /** The latest value of each slice whose write is pending or has failed. */
   const unconfirmedValues = new Map<StoredSliceKey, string>();
+  const postponedTasks: Partial<Record<StoredSliceKey, (() => Promise<unknown>)[]>> = {};
 
   function persistSlice<Slice>(
     key: StoredSliceKey,
@@ -71,7 +74,10 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
       () => true,
       () => false,
     );
-    if (isSaved && unconfirmedValues.get(key) === value) unconfirmedValues.delete(key);
+    if (isSaved && unconfirmedValues.get(key) === value) {
+      unconfirmedValues.delete(key);
+      postponedTasks[key]?.splice(0).forEach(task => void task());
+    }
     store?.dispatch(sliceWriteFinished({ key, isSaved }));
   }
 
@@ -107,6 +113,13 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
     },
     async retryFailedWrites() {
       await Promise.all([...unconfirmedValues].map(([key, value]) => writeSlice(key, value)));
+    },
+    async runWhenStored(key, task) {
+      if (unconfirmedValues.has(key)) {
+        (postponedTasks[key] ??= []).push(task);
+      } else {
+        await task();
+      }
     },
     discardSlice: key => storage.removeItem(KEY_PREFIX + key),
   };
