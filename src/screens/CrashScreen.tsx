@@ -1,5 +1,7 @@
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ScreenState } from '../components/ui/ScreenState';
 
@@ -7,12 +9,18 @@ export function CrashScreen({ resetErrorBoundary }: FallbackProps): React.JSX.El
   const { t } = useTranslation();
 
   return (
-    <ScreenState
-      kind="error"
-      icon="bandage-outline"
-      title={t('app.crash.title')}
-      message={t('app.crash.message')}
-      action={{ label: t('app.crash.restart'), onPress: () => resetErrorBoundary() }}
-    />
+    <SafeAreaView style={styles.screen}>
+      <ScreenState
+        kind="error"
+        icon="bandage-outline"
+        title={t('app.crash.title')}
+        message={t('app.crash.message')}
+        action={{ label: t('app.crash.restart'), onPress: () => resetErrorBoundary() }}
+      />
+    </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -1,4 +1,6 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { ScreenState } from '../components/ui/ScreenState';
 import { useDeviceServices } from '../contexts/DeviceServicesContext';
@@ -30,13 +32,19 @@ export function StartupFailureScreen({ failure }: StartupFailureScreenProps): Re
 
   const startOverAction = { label: t('app.startup.startOver'), onPress: () => void confirmStartOver() };
   return (
-    <ScreenState
-      kind="error"
-      icon="file-tray-outline"
-      title={t(`app.startup.${failure}.title`)}
-      message={t(`app.startup.${failure}.message`)}
-      action={{ label: t('common.retry'), onPress: () => void dispatch(restoreStoredState()) }}
-      secondaryAction={failure === 'damaged' ? startOverAction : undefined}
-    />
+    <SafeAreaView style={styles.screen}>
+      <ScreenState
+        kind="error"
+        icon="file-tray-outline"
+        title={t(`app.startup.${failure}.title`)}
+        message={t(`app.startup.${failure}.message`)}
+        action={{ label: t('common.retry'), onPress: () => void dispatch(restoreStoredState()) }}
+        secondaryAction={failure === 'damaged' ? startOverAction : undefined}
+      />
+    </SafeAreaView>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -76,5 +76,5 @@ const styles = StyleSheet.create({
   inset: { paddingHorizontal: 14 },
   beforeTrailing: { paddingRight: 0 },
   content: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacingScale.xs },
-  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 140, minWidth: 0 },
+  labels: { flexGrow: 1, flexShrink: 1, flexBasis: 150, minWidth: 0 },
 });
