@@ -63,7 +63,7 @@ it('ranks the ten most visited links', async () => {
 
   await renderStatsTab(server);
 
-  expect(await screen.findByLabelText('1. Link 1, 100 visits')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('1. Link 1, s.example.com/link-1, 100 visits')).toBeOnTheScreen();
   expect(screen.getAllByLabelText(/^\d+\. Link \d+, /)).toHaveLength(10);
 });
 
@@ -72,7 +72,7 @@ it('opens the Detail screen of a top link on its own domain', async () => {
   server.addLink({ shortCode: 'promo', domain: 'b.example', title: 'Other promo', visitCount: 4 });
   await renderStatsTab(server);
 
-  fireEvent.press(await screen.findByLabelText('2. Other promo, 4 visits'));
+  fireEvent.press(await screen.findByLabelText('2. Other promo, b.example/promo, 4 visits'));
 
   expect(await screen.findByText('4 visits')).toBeOnTheScreen();
   expect(screen.getByLabelText(/^Total visits: 4\./)).toBeOnTheScreen();
@@ -88,7 +88,7 @@ it('shows new visits after a pull to refresh', async () => {
 
   expect(await screen.findByLabelText(/^Total visits: 3\./)).toBeOnTheScreen();
   expect(await screen.findByText('3 visits')).toBeOnTheScreen();
-  expect(await screen.findByLabelText('1. Sale, 3 visits')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('1. Sale, s.example.com/sale, 3 visits')).toBeOnTheScreen();
 });
 
 describe('the top list, while the server does not answer', () => {
@@ -98,7 +98,7 @@ describe('the top list, while the server does not answer', () => {
     addLinkWithVisits(server, 'Sale', 5);
     addLinkWithVisits(server, 'Blog', 3);
     const { store } = await renderStatsTab(server);
-    await screen.findByLabelText('1. Sale, 5 visits');
+    await screen.findByLabelText('1. Sale, s.example.com/sale, 5 visits');
     server.holdRequests(TOP_LINKS_REQUEST);
     return store;
   }
@@ -108,7 +108,7 @@ describe('the top list, while the server does not answer', () => {
 
     await act(() => store.dispatch(deleteLink(link)));
 
-    expect(screen.getByLabelText('1. Blog, 3 visits')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1. Blog, s.example.com/blog, 3 visits')).toBeOnTheScreen();
   });
 
   it('shows an edited title', async () => {
@@ -117,7 +117,7 @@ describe('the top list, while the server does not answer', () => {
 
     await act(async () => savedLink && store.dispatch(updateLink(savedLink, { title: 'Clearance' })));
 
-    expect(screen.getByLabelText('1. Clearance, 5 visits')).toBeOnTheScreen();
+    expect(screen.getByLabelText('1. Clearance, s.example.com/sale, 5 visits')).toBeOnTheScreen();
   });
 });
 

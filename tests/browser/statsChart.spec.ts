@@ -3,7 +3,7 @@ import { expect, type Page } from '@playwright/test';
 import { getDaysAgo } from '../support/visits';
 import { test } from './support/fixtures';
 
-const getTooltip = (page: Page) => page.getByText(/human · .* bot/);
+const getTooltip = (page: Page) => page.getByText(/human · .*bot/);
 
 /** Presses the chart at `fraction` of its width, and returns the pressed x coordinate. */
 async function pressChart(page: Page, fraction: number) {

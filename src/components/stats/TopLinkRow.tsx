@@ -20,11 +20,12 @@ export function TopLinkRow({ link, rank, onPress }: TopLinkRowProps): React.JSX.
   const { t } = useTranslation();
   const { formatCount } = useFormatters();
   const title = getLinkTitle(link);
+  const shortUrl = stripUrlScheme(link.shortUrl);
   const formattedCount = formatCount(link.totalVisits);
 
   return (
     <PressableOpacity
-      aria-label={t('stats.topLinks.row', { rank, title, count: link.totalVisits, formattedCount })}
+      aria-label={t('stats.topLinks.row', { rank, title, shortUrl, count: link.totalVisits, formattedCount })}
       onPress={onPress}
       style={styles.row}
     >
@@ -36,7 +37,7 @@ export function TopLinkRow({ link, rank, onPress }: TopLinkRowProps): React.JSX.
           {title}
         </AppText>
         <AppText variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="head">
-          {stripUrlScheme(link.shortUrl)}
+          {shortUrl}
         </AppText>
       </View>
       <AppText variant="bodyStrong" isTabular style={styles.count}>

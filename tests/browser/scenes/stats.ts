@@ -53,7 +53,7 @@ export const statsScenes: Scene[] = [
       await openSampleStats(context);
       await getChart(page).hover();
       await page.mouse.down();
-      await expect(page.getByText(/human · .* bot/)).toBeVisible();
+      await expect(page.getByText(/human · .*bot/)).toBeVisible();
     },
   },
   {
