@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState } from 'react';
-import { BackHandler } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 
 import type { ShortLink } from '../types/links';
 import { getLinkKey } from '../utils/getLinkKey';
@@ -33,7 +33,7 @@ export function useLinkSelection(links: ShortLink[]): LinkSelection {
   const isSelecting = selectedKeys !== null;
   useFocusEffect(
     useCallback(() => {
-      if (!isSelecting) {
+      if (!isSelecting || Platform.OS !== 'android') {
         return;
       }
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {

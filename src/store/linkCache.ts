@@ -1,5 +1,6 @@
 import type { LinkScan } from '../services/shlink/scanLinks';
 import type { ShortLink } from '../types/links';
+import { findOldestLink } from '../utils/findOldestLink';
 import { getLinkKey } from '../utils/getLinkKey';
 import { compareLinks, matchesQuery } from '../utils/linkQuery';
 import type { LinksState } from './linksSlice';
@@ -31,7 +32,7 @@ export function removeLinks(state: LinksState, keys: string[]): void {
 export function removeLinksDeletedElsewhere(state: LinksState, scan: LinkScan): void {
   const scannedKeys = new Set(scan.links.map(getLinkKey));
   const isComplete = scan.endOffset >= scan.totalRowCount;
-  const oldestLink = scan.links.at(-1);
+  const oldestLink = findOldestLink(scan.links);
   const deletedKeys = Object.entries(state.entities)
     .filter(([key]) => !scannedKeys.has(key))
     .filter(([, link]) => isComplete || (oldestLink && compareLinks(link, oldestLink, 'newest') < 0))

@@ -55,10 +55,7 @@ export function LinkList({
       },
       onCopy: link => copyLink(link),
       onDelete: link => void deleteLink(link),
-      onToggle: link => {
-        replaceSwipedRow(null);
-        toggleLink(link);
-      },
+      onToggle: toggleLink,
       onSwipe: replaceSwipedRow,
     }),
     [copyLink, deleteLink, navigation, replaceSwipedRow, toggleLink],

@@ -15,6 +15,7 @@ import { getLinkTitle } from '../../utils/getLinkTitle';
 import { getUrlHost, stripUrlScheme } from '../../utils/urlDisplay';
 import { IconButton } from '../ui/IconButton';
 import { Monogram } from '../ui/Monogram';
+import { PressableOpacity } from '../ui/PressableOpacity';
 import { SelectionMark } from '../ui/SelectionMark';
 import { LinkSummary } from './LinkSummary';
 import { SwipeableRow } from './SwipeableRow';
@@ -49,71 +50,77 @@ export const LinkRow = memo(function LinkRow({
   const formattedCount = useFormatters().formatCount(link.totalVisits);
   const shortUrl = stripUrlScheme(link.shortUrl);
 
-  const labelParts = [
+  const label = [
     getLinkTitle(link),
     shortUrl,
     t('links.row.visits', { count: link.totalVisits, formattedCount }),
     ...(state === 'active' ? [] : [t(`links.state.${state}`)]),
     ...link.tags,
-  ];
-  const actions = [
-    { name: 'activate', handler: isSelecting ? handlers.onToggle : handlers.onOpen, isAvailable: true },
-    { name: 'copy', label: t('common.copy'), handler: handlers.onCopy, isAvailable: !isSelecting },
-    {
-      name: 'delete',
-      label: t('common.delete'),
-      handler: handlers.onDelete,
-      isAvailable: !isSelecting && canDelete,
-    },
-    { name: 'select', label: t('links.row.select'), handler: handlers.onToggle, isAvailable: !isSelecting },
-  ].filter(action => action.isAvailable);
+  ].join(', ');
+  const summary = <LinkSummary link={link} state={state} formattedVisitCount={formattedCount} />;
 
-  function runAction(actionName: string): void {
-    actions.find(({ name }) => name === actionName)?.handler(link);
+  if (isSelecting) {
+    return (
+      <View style={[styles.row, isSelected && styles.selectedRow]}>
+        <PressableOpacity
+          role="checkbox"
+          aria-checked={isSelected}
+          aria-label={label}
+          onPress={() => handlers.onToggle(link)}
+          style={[styles.content, styles.fullWidth]}
+        >
+          <View style={styles.selectionMark}>
+            <SelectionMark isSelected={isSelected} />
+          </View>
+          {summary}
+        </PressableOpacity>
+      </View>
+    );
   }
+
+  const actions = [
+    { name: 'activate', handler: handlers.onOpen },
+    { name: 'copy', label: t('common.copy'), handler: handlers.onCopy },
+    ...(canDelete ? [{ name: 'delete', label: t('common.delete'), handler: handlers.onDelete }] : []),
+    { name: 'select', label: t('links.row.select'), handler: handlers.onToggle },
+  ];
 
   return (
     <SwipeableRow
-      isEnabled={!isSelecting}
       canDelete={canDelete}
       onCopy={() => handlers.onCopy(link)}
       onDelete={() => handlers.onDelete(link)}
       onOpen={handlers.onSwipe}
     >
-      <View style={[styles.row, isSelected && styles.selectedRow]}>
+      <View style={styles.row}>
+        {/* Unlike React Native's, this Pressable does not report a swipe as a press. */}
         <Pressable
-          role={isSelecting ? 'checkbox' : 'button'}
-          aria-checked={isSelecting ? isSelected : undefined}
-          aria-label={labelParts.join(', ')}
-          accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-          onAccessibilityAction={event => runAction(event.nativeEvent.actionName)}
-          onPress={() => runAction('activate')}
+          role="button"
+          aria-label={label}
+          accessibilityActions={actions.map(action => ({ name: action.name, label: action.label }))}
+          onAccessibilityAction={({ nativeEvent }) =>
+            actions.find(({ name }) => name === nativeEvent.actionName)?.handler(link)
+          }
+          onPress={() => handlers.onOpen(link)}
           onLongPress={() => handlers.onToggle(link)}
-          style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+          style={({ pressed }) => [styles.content, styles.besideCopyButton, pressed && styles.pressed]}
         >
-          {isSelecting ? (
-            <View style={styles.selectionMark}>
-              <SelectionMark isSelected={isSelected} />
-            </View>
-          ) : (
-            <Monogram text={getUrlHost(link.longUrl).replace(/^www\./, '') || link.longUrl} />
-          )}
-          <LinkSummary link={link} state={state} formattedVisitCount={formattedCount} />
+          <Monogram text={getUrlHost(link.longUrl).replace(/^www\./, '') || link.longUrl} />
+          {summary}
         </Pressable>
-        {!isSelecting && (
-          <IconButton
-            icon="copy-outline"
-            label={t('links.row.copy', { shortUrl })}
-            onPress={() => handlers.onCopy(link)}
-            style={styles.copyButton}
-          />
-        )}
+        <IconButton
+          icon="copy-outline"
+          label={t('links.row.copy', { shortUrl })}
+          onPress={() => handlers.onCopy(link)}
+          style={styles.copyButton}
+        />
       </View>
     </SwipeableRow>
   );
 });
 
 const COPY_BUTTON_MARGIN = 6;
+const COPY_COLUMN_WIDTH = metrics.touchTarget + COPY_BUTTON_MARGIN;
 
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
@@ -127,10 +134,11 @@ const buildStyles = (palette: Palette) =>
     content: {
       flexDirection: 'row',
       gap: spacingScale.md,
-      marginRight: metrics.touchTarget + COPY_BUTTON_MARGIN,
       paddingLeft: metrics.screenMargin,
       paddingVertical: spacingScale.md,
     },
+    besideCopyButton: { marginRight: COPY_COLUMN_WIDTH },
+    fullWidth: { paddingRight: COPY_COLUMN_WIDTH },
     pressed: { opacity: metrics.pressedOpacity },
     selectionMark: {
       width: metrics.monogramSize,

@@ -13,7 +13,6 @@ import { Icon } from '../ui/Icon';
 const ACTION_WIDTH = 76;
 
 interface SwipeableRowProps {
-  isEnabled: boolean;
   canDelete: boolean;
   onCopy: () => void;
   onDelete: () => void;
@@ -22,7 +21,6 @@ interface SwipeableRowProps {
 }
 
 export function SwipeableRow({
-  isEnabled,
   canDelete,
   onCopy,
   onDelete,
@@ -48,7 +46,6 @@ export function SwipeableRow({
   return (
     <Swipeable
       ref={rowRef}
-      enabled={isEnabled}
       overshootRight={false}
       onSwipeableOpenStartDrag={revealActions}
       onSwipeableWillOpen={revealActions}

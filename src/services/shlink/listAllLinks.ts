@@ -1,5 +1,6 @@
 import type { ShortLink } from '../../types/links';
 import type { ShlinkClient } from '../../types/shlinkClient';
+import { findOldestLink } from '../../utils/findOldestLink';
 import { getLinkKey } from '../../utils/getLinkKey';
 import { sortLinks } from '../../utils/linkQuery';
 import type { LinkSearch } from './planLinkSearch';
@@ -42,7 +43,7 @@ export async function listAllLinks(
     onProgress?.({ processedCount: linksByKey.size, totalCount });
 
     // An import can create more than a batch of links in one second. Only a larger page gets past those.
-    const nextDate = page.items.at(-1)?.dateCreated ?? oldestDate;
+    const nextDate = findOldestLink(page.items)?.dateCreated ?? oldestDate;
     pageSize = nextDate === oldestDate ? pageSize * 2 : BATCH_SIZE;
     oldestDate = nextDate;
     hasMoreLinks = page.pageCount > 1;

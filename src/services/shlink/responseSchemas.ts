@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { UNKNOWN_CREATION_DATE } from '../../constants/unknownCreationDate';
 import type { ServerDomain, ShortLink } from '../../types/links';
 import type { RedirectRule } from '../../types/redirectRules';
 import type { Page } from '../../types/shlinkClient';
@@ -7,8 +8,6 @@ import type { VisitTotals } from '../../types/visits';
 import { parseTagSummary, parseVisit } from './parseBulkRecords';
 
 export type ResponseSchema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
-
-const UNKNOWN_CREATION_DATE = '1970-01-01T00:00:00Z';
 
 const countSchema = z.number().int().nonnegative();
 const dateSchema = z.string().refine(value => !Number.isNaN(Date.parse(value)));

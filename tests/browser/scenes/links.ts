@@ -125,7 +125,7 @@ export const linkScenes: Scene[] = [
       await showSampleLinks(context);
       await expect(async () => {
         await page.getByTestId('link-list').evaluate(list => (list.scrollTop = list.scrollHeight));
-        await expect(page.getByRole('button', { name: 'Retry' })).toBeInViewport({ timeout: 500 });
+        await expect(page.getByRole('button', { name: 'Retry' })).toBeInViewport({ ratio: 1, timeout: 500 });
       }).toPass();
     },
   },
