@@ -137,7 +137,7 @@ describe('Test & Save', () => {
     expect(await findServerPill('Homelab')).toBeOnTheScreen();
   });
 
-  it('saves one server after a double tap', async () => {
+  it('tests and saves one server after a double tap', async () => {
     routeRequestsToServer(server);
     const app = await renderFreshApp();
     fillFields({ 'Server URL': 's.example.com', 'API key': server.apiKey });
@@ -146,6 +146,7 @@ describe('Test & Save', () => {
     pressTestAndSave();
     await screen.findByText('No short links yet');
 
+    expect(server.requests.filter(({ query }) => query.itemsPerPage === '1')).toHaveLength(1);
     expect(getProfiles(app)).toHaveLength(1);
   });
 });

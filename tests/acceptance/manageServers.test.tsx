@@ -64,7 +64,7 @@ describe('adding a server', () => {
     expect(screen.getByLabelText('Server URL')).toHaveDisplayValue('s.example.com');
   });
 
-  it('cancels a running test when the form is left', async () => {
+  it.each(['Discard', 'Keep editing'])('cancels a running test on Cancel, then %s', async answer => {
     const app = await renderConnectedApp(homelab);
     await openAddServerForm();
     work.holdRequests({ path: '/short-urls' });
@@ -72,7 +72,7 @@ describe('adding a server', () => {
     await waitFor(() => expect(work.requests).toHaveLength(2));
 
     fireEvent.press(screen.getByText('Cancel'));
-    await answerDialog(app, true);
+    await answerDialog(app, answer === 'Discard');
 
     await waitFor(() => expect(work.requests[1].aborted).toBe(true));
     expect(getProfiles(app)).toHaveLength(1);

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { StatusBar } from 'react-native';
+import { Platform, StatusBar } from 'react-native';
 
 import { selectSettings } from '../../src/store/settingsSlice';
 import { palettes } from '../../src/styles/palette';
@@ -22,7 +22,14 @@ describe.each([
   it('is on by default', async () => {
     await renderSettings();
 
-    expect(screen.getByLabelText(label)).toBeChecked();
+    // `toBeChecked` does not know Android's native switch.
+    expect(screen.getByLabelText(label)).toHaveProp(Platform.select({ ios: 'value', android: 'on' }), true);
+  });
+
+  it('passes its label to the native control', async () => {
+    await renderSettings();
+
+    expect(screen.getByLabelText(label)).toHaveProp('accessibilityLabel', label);
   });
 
   it('stays off after a relaunch', async () => {

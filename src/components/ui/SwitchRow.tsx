@@ -19,7 +19,8 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
         // The wrapper centers the switch, which aligns itself to the top of a row on iOS.
         <View>
           <Switch
-            aria-label={rowProps.label}
+            // Unlike View, Switch does not map `aria-label` to this property on a phone.
+            accessibilityLabel={rowProps.label}
             value={value}
             onValueChange={onValueChange}
             disabled={rowProps.isDisabled}
