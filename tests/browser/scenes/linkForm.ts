@@ -19,7 +19,7 @@ async function openCreateForm({ page, app, server }: SceneContext) {
   server.addLink({ shortCode: 'spring-sale', tags: ['promo', 'shop'] });
   server.addTags(['shared']);
   await app.launchConnected({ deepLink: 'app://create' });
-  await expect(page.getByText(/^s\.example\.com\/?$/)).toBeVisible();
+  await expect(page.getByText(/^s\.example\.com\/?$/).filter({ visible: true })).toBeVisible();
 }
 
 async function fillCreateForm(context: SceneContext) {
