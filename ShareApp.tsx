@@ -1,5 +1,6 @@
 import { AppProviders, type AppDependencies } from './src/components/AppProviders';
 import { AppText } from './src/components/ui/AppText';
+import { useShareSheetPresence } from './src/hooks/useShareSheetPresence';
 
 interface ShareAppProps extends AppDependencies {
   sharedText: string;
@@ -8,7 +9,12 @@ interface ShareAppProps extends AppDependencies {
 export function ShareApp({ services, store, sharedText }: ShareAppProps): React.JSX.Element {
   return (
     <AppProviders services={services} store={store}>
-      <AppText>{sharedText}</AppText>
+      <ShareContent sharedText={sharedText} />
     </AppProviders>
   );
+}
+
+function ShareContent({ sharedText }: Pick<ShareAppProps, 'sharedText'>): React.JSX.Element {
+  useShareSheetPresence();
+  return <AppText>{sharedText}</AppText>;
 }

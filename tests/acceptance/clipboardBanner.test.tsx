@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 
-import { shareSheetToggled } from '../../src/store/sessionSlice';
+import { ShareApp } from '../../ShareApp';
 import { settingsChanged } from '../../src/store/settingsSlice';
 import { terminateApp } from '../support/createTestStore';
 import { isRefreshing, pullToRefresh, renderLinkList } from '../support/linkList';
@@ -16,6 +16,10 @@ const BANNER_TITLE = 'Link on your clipboard';
 async function returnToForeground({ services }, clipboardText = COPIED_URL) {
   services.clipboard.text = clipboardText;
   await act(async () => services.lifecycle.emitForeground());
+}
+
+function renderShareSheet({ services, store }) {
+  return render(<ShareApp services={services} store={store} sharedText="https://example.org/shared" />);
 }
 
 describe('the offer', () => {
@@ -124,10 +128,19 @@ describe('reading the clipboard', () => {
 
   it('does not happen when the share sheet comes to the foreground', async () => {
     const app = await renderLinkList(server);
-    act(() => void app.store.dispatch(shareSheetToggled(true)));
+    renderShareSheet(app);
 
     await returnToForeground(app);
 
     expect(app.services.clipboard.readCount).toBe(1);
+  });
+
+  it('happens again after the share sheet has closed', async () => {
+    const app = await renderLinkList(server);
+    renderShareSheet(app).unmount();
+
+    await returnToForeground(app);
+
+    expect(app.services.clipboard.readCount).toBe(2);
   });
 });

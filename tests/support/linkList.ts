@@ -38,7 +38,7 @@ export async function waitForListResponse({ store }: TestApp) {
 }
 
 export function getRow(title: string) {
-  return screen.getByLabelText(new RegExp(`^${title}, `));
+  return screen.getByRole(/^(button|checkbox)$/, { name: title });
 }
 
 export function runRowAction(title: string, actionName: 'copy' | 'delete' | 'select') {

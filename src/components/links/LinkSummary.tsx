@@ -1,7 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { useFormatters } from '../../hooks/useFormatters';
+import { useLinkState } from '../../hooks/useLinkState';
 import { spacingScale } from '../../styles/spacingScale';
-import type { LinkState, ShortLink } from '../../types/links';
+import type { ShortLink } from '../../types/links';
 import { getLinkTitle } from '../../utils/getLinkTitle';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -11,13 +14,14 @@ import { ShortUrlText } from './ShortUrlText';
 
 interface LinkSummaryProps {
   link: ShortLink;
-  state: LinkState;
-  formattedVisitCount: string;
 }
 
-/** The three lines of text in a row of the list. */
-export function LinkSummary({ link, state, formattedVisitCount }: LinkSummaryProps): React.JSX.Element {
+/** The three lines of text in a row of the list, which are also the row's name for the screen reader. */
+export function LinkSummary({ link }: LinkSummaryProps): React.JSX.Element {
+  const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const state = useLinkState(link);
+  const formattedCount = useFormatters().formatCount(link.totalVisits);
 
   return (
     <View style={styles.summary}>
@@ -26,10 +30,14 @@ export function LinkSummary({ link, state, formattedVisitCount }: LinkSummaryPro
       </AppText>
       <ShortUrlText link={link} hostVariant="body" slugVariant="bodyStrong" isAccessible={false} />
       <View style={styles.facts}>
-        <View style={styles.visits}>
+        <View
+          role="group"
+          aria-label={t('links.row.visits', { count: link.totalVisits, formattedCount })}
+          style={styles.visits}
+        >
           <Icon name="stats-chart-outline" size={13} />
           <AppText variant="captionStrong" isTabular>
-            {formattedVisitCount}
+            {formattedCount}
           </AppText>
         </View>
         <LinkStateBadge state={state} />
