@@ -4,7 +4,9 @@ import type { FakeShlinkServer } from '../../dev/server/startFakeShlinkServer';
 import { renderConnectedApp } from './renderApp';
 
 export async function openTab(name: 'Links' | 'Stats' | 'Settings') {
-  fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}(, tab, .*)?$`)));
+  // The tab bar follows the screen, whose heading can have the same text.
+  const [tabLabel] = (await screen.findAllByText(name)).reverse();
+  fireEvent.press(tabLabel);
 }
 
 export async function renderStatsTab(...parameters: Parameters<typeof renderConnectedApp>) {

@@ -3,50 +3,76 @@ import pMap from 'p-map';
 import { VISIT_REQUEST_CONCURRENCY } from '../../../constants/statistics';
 import type { DailyVisits } from '../../../types/statistics';
 import { sortByDay, sumDailyVisits } from '../../../utils/dailyVisits';
-import { getLocalDay } from '../../../utils/localDays';
-import { countFinishedDay, countToday, type VisitSource } from './countVisits';
+import { getLocalDay, getRecentRange } from '../../../utils/localDays';
+import {
+  countFinishedDay,
+  countToday,
+  countTodayUnchecked,
+  countVisits,
+  type VisitSource,
+} from './countVisits';
 
-export interface CountRequest {
+export interface CompletionRequest {
   now: Date;
-  /** The days to count, in request order, each with the visits that are already known to be on it. */
+  /** The days whose counts are exact already. */
+  exactDays: DailyVisits[];
+  /** The range's other days, today included, in request order and with the visits seen on them so far. */
   lowerBounds: DailyVisits[];
-  /**
-   * Resolves to the number of visits on the finished days that `lowerBounds` does not include. Once that
-   * many are found, the remaining days equal their lower bounds and need no request.
-   */
-  countUnseenVisits?: () => Promise<number>;
+  /** The visits in the whole range when the load started. */
+  totalCount: number;
   onProgress: (fraction: number) => void;
 }
 
-/** Returns the exact counts of the days in `lowerBounds`, oldest first. */
-export async function countDailyVisits(source: VisitSource, request: CountRequest): Promise<DailyVisits[]> {
-  const { now, lowerBounds, countUnseenVisits, onProgress } = request;
+/** Counts `days` with no prior knowledge of them. */
+export function countDailyVisits(source: VisitSource, days: string[], now: Date): Promise<DailyVisits[]> {
+  return pMap(
+    days,
+    day => (day === getLocalDay(now) ? countToday(source, now) : countFinishedDay(source, day)),
+    {
+      concurrency: VISIT_REQUEST_CONCURRENCY,
+    },
+  );
+}
+
+/** Returns the exact counts of the whole range, oldest first. It stops counting once no visit is missing. */
+export async function completeDailyVisits(
+  source: VisitSource,
+  { now, exactDays, lowerBounds, totalCount, onProgress }: CompletionRequest,
+): Promise<DailyVisits[]> {
   const today = getLocalDay(now);
-  const entries: DailyVisits[] = [];
-  let unseenCount: number | undefined;
-  let foundCount = 0;
+  const finishedRange = getRecentRange(now, exactDays.length + lowerBounds.length - 1, 1);
+  let finishedRangeCount: Promise<number> | undefined;
+  let seenCount = sumDailyVisits([...exactDays, ...lowerBounds].filter(({ day }) => day !== today));
 
   async function countDay(lowerBound: DailyVisits): Promise<DailyVisits> {
     if (lowerBound.day === today) {
-      return countToday(source, now);
+      return countTodayUnchecked(source, now);
     }
-    if (foundCount === unseenCount) {
+    if ((await finishedRangeCount) === seenCount) {
       return lowerBound;
     }
     const entry = await countFinishedDay(source, lowerBound.day);
-    foundCount += sumDailyVisits([entry]) - sumDailyVisits([lowerBound]);
+    const foundCount = sumDailyVisits([entry]) - sumDailyVisits([lowerBound]);
+    seenCount += foundCount;
+    if (foundCount === 0) {
+      // The remaining days may add nothing either, which one count of all finished days can prove.
+      finishedRangeCount ??= countVisits(source, finishedRange);
+      await finishedRangeCount;
+    }
     return entry;
   }
 
-  const tasks = [
-    async (): Promise<void> => {
-      unseenCount = await countUnseenVisits?.();
+  const countedDays: DailyVisits[] = [];
+  await pMap(
+    lowerBounds,
+    async lowerBound => {
+      countedDays.push(await countDay(lowerBound));
+      onProgress(countedDays.length / lowerBounds.length);
     },
-    ...lowerBounds.map(lowerBound => async (): Promise<void> => {
-      entries.push(await countDay(lowerBound));
-      onProgress(entries.length / lowerBounds.length);
-    }),
-  ];
-  await pMap(tasks, runTask => runTask(), { concurrency: VISIT_REQUEST_CONCURRENCY });
-  return sortByDay(entries);
+    { concurrency: VISIT_REQUEST_CONCURRENCY },
+  );
+
+  const days = sortByDay([...exactDays, ...countedDays]);
+  const hasNewVisits = sumDailyVisits(days) !== totalCount;
+  return hasNewVisits ? [...days.slice(0, -1), await countToday(source, now)] : days;
 }

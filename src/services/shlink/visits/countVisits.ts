@@ -53,3 +53,13 @@ export async function countToday(source: VisitSource, now: Date): Promise<DailyV
   }
   return countHumansAndBots(source, day, { start: range.start, end: subSeconds(now, 1) });
 }
+
+/**
+ * Saves the third request of `countToday`. The total is requested last, so a visit that falsifies the
+ * result also raises its sum, which the caller must compare with an earlier count.
+ */
+export async function countTodayUnchecked(source: VisitSource, now: Date): Promise<DailyVisits> {
+  const day = getLocalDay(now);
+  const human = await countVisits(source, getLocalDayRange(day), { excludeBots: true });
+  return { day, human, bot: (await countVisits(source, getLocalDayRange(day))) - human };
+}

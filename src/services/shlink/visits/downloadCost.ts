@@ -43,7 +43,7 @@ export async function shouldDownloadRest(
   if (remainingCount <= 0 || firstPage.totalCount > MAX_DOWNLOADED_VISIT_COUNT) {
     return false;
   }
-  // One further page takes about as long as the three consecutive requests that count today.
+  // Counting takes at least two round trips, which one further page hardly exceeds.
   if (remainingCount <= Math.max(dayCount * BREAK_EVEN_VISITS_PER_DAY, VISIT_PAGE_SIZE)) {
     return true;
   }

@@ -97,8 +97,7 @@ describe.each(ZONE_CASES)('in %s at %s', (timeZone, nowText) => {
       const days = listLocalDays(getLocalDay(now), DAY_COUNT);
 
       const { visits } = await downloadVisitSample(source, getRecentRange(now, DAY_COUNT));
-      const lowerBounds = groupVisitsByDay([], days);
-      const countedDays = await countDailyVisits(source, { now, lowerBounds, onProgress: () => {} });
+      const countedDays = await countDailyVisits(source, days, now);
 
       expect(groupVisitsByDay(visits, days)).toEqual(countedDays);
       expect(countedDays).toEqual(getExpectedDays(batches, now, timeZone));

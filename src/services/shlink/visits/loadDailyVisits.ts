@@ -8,7 +8,7 @@ import {
   sumDailyVisits,
 } from '../../../utils/dailyVisits';
 import { getLocalDay, getLocalDayRange, getRecentRange, listLocalDays } from '../../../utils/localDays';
-import { countDailyVisits } from './countDailyVisits';
+import { completeDailyVisits, countDailyVisits } from './countDailyVisits';
 import { countVisits, type VisitSource } from './countVisits';
 import { shouldDownloadRest } from './downloadCost';
 import { downloadRemainingVisits, downloadVisitSample, isSampleComplete } from './downloadVisits';
@@ -37,8 +37,7 @@ export async function loadDailyVisits(
   const pendingDays = days.filter(day => !validDays.some(entry => entry.day === day));
 
   if (validDays.length > 0 && pendingDays.length <= VISIT_REQUEST_CONCURRENCY) {
-    const lowerBounds = groupVisitsByDay([], pendingDays);
-    return sortByDay([...validDays, ...(await countDailyVisits(source, { now, lowerBounds, onProgress }))]);
+    return sortByDay([...validDays, ...(await countDailyVisits(source, pendingDays, now))]);
   }
 
   const pageStartMs = Date.now();
@@ -55,15 +54,8 @@ export async function loadDailyVisits(
 
   // The unseen visits are most likely just before the first page, so the days after it come last.
   const lowerBounds = groupVisitsByDay(sample.visits, [today, ...olderDays.reverse(), ...newerDays]);
-  const seenCount = sumDailyVisits([...validDays, ...lowerBounds.filter(({ day }) => day !== today)]);
-  const finishedRange = getRecentRange(now, dayCount - 1, 1);
-  const countedDays = await countDailyVisits(source, {
-    now,
-    lowerBounds,
-    countUnseenVisits: async () => (await countVisits(source, finishedRange)) - seenCount,
-    onProgress,
-  });
-  return sortByDay([...validDays, ...countedDays]);
+  const { totalCount } = sample;
+  return completeDailyVisits(source, { now, exactDays: validDays, lowerBounds, totalCount, onProgress });
 }
 
 /** Visits can be deleted or imported, so cached days are used only if the server still has their sum. */
