@@ -43,8 +43,8 @@ export async function shouldDownloadRest(
   if (remainingCount <= 0 || firstPage.totalCount > MAX_DOWNLOADED_VISIT_COUNT) {
     return false;
   }
-  // Counting takes at least two round trips, which one further page hardly exceeds.
-  if (remainingCount <= Math.max(dayCount * BREAK_EVEN_VISITS_PER_DAY, VISIT_PAGE_SIZE)) {
+  // The additional page stands for the round trips that counting takes however few days it has.
+  if (remainingCount <= dayCount * BREAK_EVEN_VISITS_PER_DAY + VISIT_PAGE_SIZE) {
     return true;
   }
   const countStartMs = Date.now();
