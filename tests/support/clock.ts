@@ -21,14 +21,25 @@ export function setClock(now: Date | string) {
   });
 }
 
-/** Returns a function that expires the timeout of every request started since this call. */
-export function captureRequestTimeouts(): () => void {
+/** Returns a function that lists the timeout callbacks of the unfinished requests started since this call. */
+export function trackRequestTimeouts(): () => (() => void)[] {
   const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
+  const clearTimeoutSpy = jest.spyOn(globalThis, 'clearTimeout');
   // Testing Library reads this flag as fake timers and would advance them while it waits.
   Object.assign(setTimeoutSpy, { _isMockFunction: false });
   return () => {
-    const requestTimers = setTimeoutSpy.mock.calls.filter(([, delayMs]) => delayMs === REQUEST_TIMEOUT_MS);
-    setTimeoutSpy.mockClear();
-    requestTimers.forEach(([expireTimeout]) => expireTimeout());
+    const { calls, results } = setTimeoutSpy.mock;
+    const clearedTimers = new Set(clearTimeoutSpy.mock.calls.flat());
+    return calls
+      .filter(
+        ([, delayMs], index) => delayMs === REQUEST_TIMEOUT_MS && !clearedTimers.has(results[index].value),
+      )
+      .map(([expireTimeout]) => expireTimeout);
   };
+}
+
+/** Returns a function that expires the timeout of every request started since this call. */
+export function captureRequestTimeouts(): () => void {
+  const listPendingTimeouts = trackRequestTimeouts();
+  return () => listPendingTimeouts().forEach(expireTimeout => expireTimeout());
 }
