@@ -2,6 +2,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { LinkIdentifier } from './links';
+import type { RedirectRule } from './redirectRules';
 
 export type MainTabParamList = {
   Links: undefined;
@@ -16,6 +17,9 @@ export type RootStackParamList = {
   /** The parameters fill in the form. */
   CreateLink: { url?: string; slug?: string; domain?: string | null } | undefined;
   EditLink: LinkIdentifier;
+  RedirectRules: LinkIdentifier;
+  /** `rules` are the link's rules as loaded. Without `rule`, one of them, the form adds a new rule. */
+  RedirectRuleForm: { link: LinkIdentifier; rules: RedirectRule[]; rule?: RedirectRule };
   AddServer: undefined;
   EditServer: { serverId: string };
 };

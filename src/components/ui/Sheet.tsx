@@ -6,9 +6,11 @@ import { ToastHost } from './ToastHost';
 
 interface SheetProps extends SheetPanelProps {
   isOpen: boolean;
+  /** Names a sheet that has no title. */
+  accessibilityLabel?: string;
 }
 
-export function Sheet({ isOpen, ...panelProps }: SheetProps): React.JSX.Element {
+export function Sheet({ isOpen, accessibilityLabel, ...panelProps }: SheetProps): React.JSX.Element {
   const isMotionReduced = useReducedMotion();
 
   return (
@@ -18,7 +20,7 @@ export function Sheet({ isOpen, ...panelProps }: SheetProps): React.JSX.Element 
       statusBarTranslucent
       navigationBarTranslucent
       animationType={isMotionReduced ? 'none' : 'fade'}
-      aria-label={panelProps.title}
+      aria-label={accessibilityLabel ?? panelProps.title}
       onRequestClose={panelProps.onClose}
     >
       <ToastHost>

@@ -36,12 +36,18 @@ export function buildRequestUrl(baseUrl: string, { path, query = {} }: RequestTa
   return queryString ? `${baseUrl}${path}?${queryString}` : `${baseUrl}${path}`;
 }
 
+export function isShortCodeAddressable(shortCode: string): boolean {
+  return (
+    shortCode !== '' && !SUBRESOURCE_SUFFIX_PATTERN.test(shortCode) && !DOT_SEGMENT_PATTERN.test(shortCode)
+  );
+}
+
 /** Without `domain`, Shlink addresses the link with the same code on the default domain. */
 export function getLinkTarget(
   { domain, shortCode }: LinkIdentifier,
   subresource: '' | '/visits' | '/redirect-rules' = '',
 ): RequestTarget {
-  if (shortCode === '' || SUBRESOURCE_SUFFIX_PATTERN.test(shortCode) || DOT_SEGMENT_PATTERN.test(shortCode)) {
+  if (!isShortCodeAddressable(shortCode)) {
     throw new ShlinkRequestError({ kind: 'linkNotAddressable' });
   }
   return {
