@@ -10,6 +10,8 @@ export const VISIT_REQUEST_CONCURRENCY = 5;
 
 export const DEVICE_TYPES: DeviceType[] = ['mobile', 'tablet', 'desktop', 'tv', 'bot'];
 
+export const MISSING_LINK_DAY_COUNT = 30;
+
 export const TOP_LINK_COUNT = 10;
 export const DISTRIBUTION_LINK_COUNT = 5;
 

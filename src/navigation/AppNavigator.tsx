@@ -12,6 +12,8 @@ import { CreateLinkScreen } from '../screens/CreateLinkScreen';
 import { EditLinkScreen } from '../screens/EditLinkScreen';
 import { EditServerScreen } from '../screens/EditServerScreen';
 import { LinkDetailScreen } from '../screens/LinkDetailScreen';
+import { ManageTagsScreen } from '../screens/ManageTagsScreen';
+import { MissingLinksScreen } from '../screens/MissingLinksScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
 import { selectActiveServerId } from '../store/serversSlice';
 import { textStyles } from '../styles/textStyles';
@@ -63,6 +65,16 @@ export function AppNavigator(): React.JSX.Element {
               name="EditLink"
               component={EditLinkScreen}
               options={{ title: t('linkForm.editTitle'), headerLeft: () => <HeaderCancelButton /> }}
+            />
+            <Stack.Screen
+              name="ManageTags"
+              component={ManageTagsScreen}
+              options={{ title: t('tags.title') }}
+            />
+            <Stack.Screen
+              name="MissingLinks"
+              component={MissingLinksScreen}
+              options={{ title: t('missingLinks.title') }}
             />
             <Stack.Screen
               name="AddServer"

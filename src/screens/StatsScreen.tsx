@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { MissingLinksSection } from '../components/missingLinks/MissingLinksSection';
 import { ConnectionNotice } from '../components/servers/ConnectionNotice';
 import { RequestErrorState } from '../components/servers/RequestErrorState';
 import { ServerPill } from '../components/servers/ServerPill';
@@ -68,6 +69,7 @@ export function StatsScreen(): React.JSX.Element {
                 <VisitBreakdownSection statistics={statistics} />
               </>
             )}
+            <MissingLinksSection />
           </ScrollView>
         </>
       )}

@@ -14,7 +14,11 @@ import { runServerRequest } from './runServerRequest';
 import type { AppThunk } from './types';
 
 /** After these errors the server may have committed the write. */
-const INCONCLUSIVE_ERROR_KINDS: ShlinkError['kind'][] = ['unreachable', 'serverError', 'invalidResponse'];
+export const INCONCLUSIVE_ERROR_KINDS: ShlinkError['kind'][] = [
+  'unreachable',
+  'serverError',
+  'invalidResponse',
+];
 
 /** Repeating a draft whose first attempt was inconclusive returns that attempt's link, if it exists. */
 export function createLink(draft: LinkDraft): AppThunk<Promise<Result<ShortLink>>> {

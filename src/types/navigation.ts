@@ -20,6 +20,8 @@ export type RootStackParamList = {
   RedirectRules: LinkIdentifier;
   /** `rules` are the link's rules as loaded. Without `rule`, one of them, the form adds a new rule. */
   RedirectRuleForm: { link: LinkIdentifier; rules: RedirectRule[]; rule?: RedirectRule };
+  ManageTags: undefined;
+  MissingLinks: undefined;
   AddServer: undefined;
   EditServer: { serverId: string };
 };

@@ -9,6 +9,7 @@ import { getErrorMessage } from '../../localization/getErrorMessage';
 import { selectIsOffline } from '../../store/serversSlice';
 import { spacingScale } from '../../styles/spacingScale';
 import type { TagSummary } from '../../types/links';
+import { filterTags } from '../../utils/filterTags';
 import { normalizeTag } from '../../utils/normalizeTags';
 import { AppText } from '../ui/AppText';
 import { SearchField } from '../ui/SearchField';
@@ -39,14 +40,7 @@ export function TagFilterList({
   const { tags, isLoading, error, reload } = useServerTags();
   const [searchText, setSearchText] = useState('');
   const searchTerm = normalizeTag(searchText);
-  const matchingTags = useMemo(
-    // A tag that was renamed elsewhere can contain capitals and spaces.
-    () =>
-      searchTerm === ''
-        ? tags
-        : tags.filter(({ tag }) => tag.toLowerCase().replaceAll(' ', '-').includes(searchTerm)),
-    [searchTerm, tags],
-  );
+  const matchingTags = useMemo(() => filterTags(tags, searchText), [searchText, tags]);
 
   function renderTag({ tag, linkCount }: TagSummary): React.JSX.Element {
     const isSelected = selectedTags.includes(tag);

@@ -1,13 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { selectSettings, settingsChanged } from '../../store/settingsSlice';
+import { GroupRow } from '../ui/GroupRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SwitchRow } from '../ui/SwitchRow';
 
 export function LinkSettings(): React.JSX.Element {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
+  const navigation = useRootNavigation();
   const settings = useAppSelector(selectSettings);
 
   return (
@@ -23,6 +26,12 @@ export function LinkSettings(): React.JSX.Element {
         label={t('settings.links.clipboardDetect')}
         value={settings.clipboardDetect}
         onValueChange={clipboardDetect => dispatch(settingsChanged({ clipboardDetect }))}
+      />
+      <GroupRow
+        icon="pricetags-outline"
+        label={t('settings.links.manageTags')}
+        hasChevron
+        onPress={() => navigation.navigate('ManageTags')}
       />
     </RowGroup>
   );

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+
+import { useAppSelector } from '../../hooks/useAppStore';
+import { useFocusedRequest } from '../../hooks/useFocusedRequest';
+import { useFormatters } from '../../hooks/useFormatters';
+import type { RequestThunkFactory } from '../../hooks/useRequest';
+import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { countMissingLinkVisits } from '../../services/shlink/visits/missingLinkVisits';
+import { runServerRequest } from '../../store/runServerRequest';
+import { selectActiveServer } from '../../store/serversSlice';
+import { hasServerFeature } from '../../utils/serverFeatures';
+import { GroupRow } from '../ui/GroupRow';
+import { RowGroup } from '../ui/RowGroup';
+import { Section } from '../ui/Section';
+
+const loadVisitCount: RequestThunkFactory<number> = signal =>
+  runServerRequest(countMissingLinkVisits, { signal, isSlowQuery: true });
+
+/** Renders nothing if the server cannot list visits to missing links. */
+export function MissingLinksSection(): React.JSX.Element | null {
+  const { t } = useTranslation();
+  const { formatCount } = useFormatters();
+  const navigation = useRootNavigation();
+  const version = useAppSelector(state => selectActiveServer(state)?.version);
+  const isSupported = version !== undefined && hasServerFeature(version, 'missingLinkVisits');
+  const { data: visitCount, error } = useFocusedRequest(isSupported ? loadVisitCount : null);
+
+  if (!isSupported) {
+    return null;
+  }
+  return (
+    <Section>
+      <RowGroup>
+        <GroupRow
+          icon="help-circle-outline"
+          label={t('missingLinks.title')}
+          caption={error ? t('missingLinks.countFailed') : undefined}
+          value={visitCount === undefined || error ? undefined : formatCount(visitCount)}
+          hasChevron
+          onPress={() => navigation.navigate('MissingLinks')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { MissingLinkList } from '../components/missingLinks/MissingLinkList';
+import { MissingLinksSkeleton } from '../components/missingLinks/MissingLinksSkeleton';
+import { ConnectionNotice } from '../components/servers/ConnectionNotice';
+import { RequestErrorState } from '../components/servers/RequestErrorState';
+import { useAppSelector } from '../hooks/useAppStore';
+import { useServerRequest } from '../hooks/useServerRequest';
+import { downloadMissingLinkVisits } from '../services/shlink/visits/missingLinkVisits';
+import { selectActiveServer } from '../store/serversSlice';
+
+export function MissingLinksScreen(): React.JSX.Element {
+  const { t } = useTranslation();
+  const server = useAppSelector(selectActiveServer);
+  const { data, error, isLoading } = useServerRequest(downloadMissingLinkVisits, { isSlowQuery: true });
+
+  if (!data || !server) {
+    return error ? <RequestErrorState error={error} /> : <MissingLinksSkeleton />;
+  }
+  return (
+    <>
+      <ConnectionNotice error={error} offlineMessage={t('missingLinks.offline')} />
+      <MissingLinkList server={server} visitPage={data} isLoading={isLoading} />
+    </>
+  );
+}
