@@ -53,6 +53,7 @@ const DEFAULT_SETTINGS: ServerSettings = {
   latencyMs: 0,
   bandwidthBitsPerSecond: null,
   gzip: false,
+  visitorPopulation: 'repetitive',
 };
 
 function mergeSettings(settings: ServerSettings, changes: Partial<ServerSettings>): ServerSettings {

@@ -2,6 +2,9 @@ import type { FailureMode } from './constants';
 
 export type KeyRole = 'AUTHORED_SHORT_URLS' | 'DOMAIN_SPECIFIC' | 'NO_ORPHAN_VISITS';
 
+/** `repetitive` has 9 locations and 11 user agents. `varied` has the long tails of public traffic. */
+export type VisitorPopulation = 'repetitive' | 'varied';
+
 /** The settings that can change while the server runs. */
 export interface ServerSettings {
   /** Reported by the health endpoint. It also selects the features and defects. */
@@ -23,6 +26,7 @@ export interface ServerSettings {
   /** Shared by all connections. */
   bandwidthBitsPerSecond: number | null;
   gzip: boolean;
+  visitorPopulation: VisitorPopulation;
 }
 
 export interface ServerOptions extends Partial<ServerSettings> {

@@ -1,3 +1,14 @@
+export interface VisitLocation {
+  countryCode: string;
+  countryName: string;
+  regionName: string;
+  cityName: string;
+  latitude: number;
+  longitude: number;
+  timezone: string;
+  isEmpty: boolean;
+}
+
 type LocationRow = [
   countryName: string,
   regionName: string,
@@ -20,7 +31,7 @@ const LOCATION_ROWS: Record<string, LocationRow> = {
 };
 
 /** A code without a row is its own country name. `''` gives the empty location of a failed lookup. */
-export function getVisitLocation(countryCode: string): Record<string, unknown> {
+export function getVisitLocation(countryCode: string): VisitLocation {
   const row = LOCATION_ROWS[countryCode] ?? [countryCode, '', '', 0, 0, ''];
   const [countryName, regionName, cityName, latitude, longitude, timezone] = row;
   const isEmpty = countryCode === '';

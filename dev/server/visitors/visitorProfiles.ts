@@ -1,6 +1,15 @@
-import type { WeightedValues } from '../random';
+import { getRandomFraction, pickWeightedValue, type WeightedValues } from '../random';
+import { getVisitLocation, type VisitLocation } from './locations';
 
-export const REFERERS: WeightedValues<string> = [
+export interface Visitor {
+  referer: string;
+  userAgent: string;
+  location: VisitLocation | null;
+  /** Appended to the short URL. It is empty or starts with `?`. */
+  query: string;
+}
+
+const REFERERS: WeightedValues<string> = [
   [41, ''],
   [18, 'https://news.example.org/'],
   [10, 'https://news.example.org/item?id=48213'],
@@ -24,7 +33,7 @@ export const COUNTRY_CODES: WeightedValues<string | null> = [
   [4, null],
 ];
 
-export const HUMAN_USER_AGENTS: WeightedValues<string> = [
+const HUMAN_USER_AGENTS: WeightedValues<string> = [
   [
     30,
     'Mozilla/5.0 (iPhone; CPU iPhone OS 18_5 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) Version/18.5 Mobile/15E148 Safari/604.1',
@@ -58,6 +67,18 @@ export const BOT_USER_AGENTS: WeightedValues<string> = [
   [20, 'Slackbot-LinkExpanding 1.0 (+https://api.slack.com/robots)'],
   [10, 'curl/8.11.1'],
 ];
+
+export function generateRepetitiveVisitor(seed: number, isBot: boolean): Visitor {
+  const pickValue = <Value>(values: WeightedValues<Value>, salt: number): Value =>
+    pickWeightedValue(values, getRandomFraction(seed, salt));
+  const countryCode = pickValue(COUNTRY_CODES, 2);
+  return {
+    referer: isBot ? '' : pickValue(REFERERS, 0),
+    userAgent: pickValue(isBot ? BOT_USER_AGENTS : HUMAN_USER_AGENTS, 1),
+    location: countryCode === null ? null : getVisitLocation(countryCode),
+    query: '',
+  };
+}
 
 export function isBotUserAgent(userAgent: string): boolean {
   return /bot|crawl|spider|curl|wget|facebookexternalhit/i.test(userAgent);
