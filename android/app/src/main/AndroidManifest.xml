@@ -60,6 +60,7 @@
             android:configChanges="keyboard|keyboardHidden|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:excludeFromRecents="true"
             android:exported="true"
+            android:noHistory="true"
             android:taskAffinity=""
             android:theme="@style/AppTheme.Share"
             android:windowSoftInputMode="adjustResize">
