@@ -15,6 +15,8 @@ import { LinkDetailScreen } from '../screens/LinkDetailScreen';
 import { ManageTagsScreen } from '../screens/ManageTagsScreen';
 import { MissingLinksScreen } from '../screens/MissingLinksScreen';
 import { OnboardingScreen } from '../screens/OnboardingScreen';
+import { RedirectRuleFormScreen } from '../screens/RedirectRuleFormScreen';
+import { RedirectRulesScreen } from '../screens/RedirectRulesScreen';
 import { selectActiveServerId } from '../store/serversSlice';
 import { textStyles } from '../styles/textStyles';
 import type { RootStackParamList } from '../types/navigation';
@@ -55,7 +57,22 @@ export function AppNavigator(): React.JSX.Element {
           // A new key removes every screen of the previous server from the stack.
           <Stack.Group navigationKey={serverId}>
             <Stack.Screen name="MainTabs" component={MainTabs} options={{ headerShown: false }} />
-            <Stack.Screen name="LinkDetail" component={LinkDetailScreen} />
+            <Stack.Screen name="LinkDetail" component={LinkDetailScreen} options={{ title: '' }} />
+            <Stack.Screen
+              name="RedirectRules"
+              component={RedirectRulesScreen}
+              options={{ title: t('redirectRules.title') }}
+            />
+            <Stack.Screen
+              name="RedirectRuleForm"
+              component={RedirectRuleFormScreen}
+              options={({ route }) => ({
+                title: t(
+                  route.params.ruleIndex === null ? 'redirectRules.addTitle' : 'redirectRules.editTitle',
+                ),
+                headerLeft: () => <HeaderCancelButton />,
+              })}
+            />
             <Stack.Screen
               name="CreateLink"
               component={CreateLinkScreen}

@@ -18,8 +18,8 @@ export type RootStackParamList = {
   CreateLink: { url?: string; slug?: string; domain?: string | null } | undefined;
   EditLink: LinkIdentifier;
   RedirectRules: LinkIdentifier;
-  /** `rules` are the link's rules as loaded. Without `rule`, one of them, the form adds a new rule. */
-  RedirectRuleForm: { link: LinkIdentifier; rules: RedirectRule[]; rule?: RedirectRule };
+  /** `rules` are the link's rules as loaded. A `ruleIndex` of `null` adds a rule. */
+  RedirectRuleForm: { link: LinkIdentifier; rules: RedirectRule[]; ruleIndex: number | null };
   ManageTags: undefined;
   MissingLinks: undefined;
   AddServer: undefined;

@@ -13,11 +13,20 @@ import { InlineError } from '../ui/InlineError';
 
 interface LinkFormFooterProps {
   error: ShlinkError | null;
+  /** A failure that is not a request's. */
+  errorMessage?: string;
+  offlineMessage?: string;
   isBusy: boolean;
   onSave: () => void;
 }
 
-export function LinkFormFooter({ error, isBusy, onSave }: LinkFormFooterProps): React.JSX.Element {
+export function LinkFormFooter({
+  error,
+  errorMessage,
+  offlineMessage,
+  isBusy,
+  onSave,
+}: LinkFormFooterProps): React.JSX.Element {
   const { t } = useTranslation();
   const isOffline = useAppSelector(selectIsOffline);
   const isUnauthorized = useAppSelector(state => selectActiveServer(state)?.status === 'unauthorized');
@@ -26,13 +35,17 @@ export function LinkFormFooter({ error, isBusy, onSave }: LinkFormFooterProps): 
   return (
     <>
       <View style={styles.notice}>
-        <ConnectionNotice error={isUnauthorized ? error : null} offlineMessage={t('linkForm.offline')} />
+        <ConnectionNotice
+          error={isUnauthorized ? error : null}
+          offlineMessage={offlineMessage ?? t('linkForm.offline')}
+        />
       </View>
       {error && !isExplainedByNotice && (
         <InlineError
           message={error.kind === 'unreachable' ? t('linkForm.unconfirmed') : getErrorMessage(t, error)}
         />
       )}
+      {errorMessage ? <InlineError message={errorMessage} /> : null}
       <Button label={t('common.save')} isBusy={isBusy} isDisabled={isOffline} onPress={onSave} />
     </>
   );
