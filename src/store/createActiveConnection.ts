@@ -5,9 +5,16 @@ import type { ServerProfile } from '../types/servers';
 import type { ShlinkClient } from '../types/shlinkClient';
 import { readServerCredentials } from './serverCredentials';
 
+export interface RequestRecord {
+  markAnswered: () => void;
+  /** Whether the server has answered a request that started after this one. */
+  hasLaterResponse: () => boolean;
+}
+
 /** Holds the active server's client, and with it the credentials, outside Redux state. */
 export interface ActiveConnection {
   getClient: (server: ServerProfile) => Promise<ShlinkClient>;
+  recordRequest: () => RequestRecord;
   /** Aborts every pending request and forgets the credentials. */
   close: () => void;
 }
@@ -15,6 +22,8 @@ export interface ActiveConnection {
 export function createActiveConnection(secureStorage: SecureStorage): ActiveConnection {
   let abortController = new AbortController();
   let cached: { serverId: string; client: ShlinkClient } | null = null;
+  let requestCount = 0;
+  let lastAnsweredIndex = -1;
 
   return {
     async getClient(server) {
@@ -32,6 +41,15 @@ export function createActiveConnection(secureStorage: SecureStorage): ActiveConn
       const client = createShlinkClient({ baseUrl: server.baseUrl, credentials }).withSignal(signal);
       cached = { serverId: server.id, client };
       return client;
+    },
+    recordRequest() {
+      const index = requestCount++;
+      return {
+        markAnswered() {
+          lastAnsweredIndex = Math.max(lastAnsweredIndex, index);
+        },
+        hasLaterResponse: () => lastAnsweredIndex > index,
+      };
     },
     close() {
       abortController.abort();

@@ -1,8 +1,9 @@
 import { settleRequest } from '../services/shlink/settleRequest';
 import type { Result } from '../types/errors';
-import type { ServerStatus } from '../types/servers';
 import type { ShlinkClient } from '../types/shlinkClient';
-import { selectActiveServer, serverUpdated } from './serversSlice';
+import { getNextStatus, getStatusEvidence, type StatusEvidence } from '../utils/serverStatus';
+import type { RequestRecord } from './createActiveConnection';
+import { selectActiveServer, selectActiveServerId, serverUpdated } from './serversSlice';
 import { selectIsNetworkConnected } from './sessionSlice';
 import type { AppThunk } from './types';
 
@@ -11,11 +12,15 @@ export type ServerRequest<Value> = (client: ShlinkClient) => Promise<Value>;
 export interface ServerRequestOptions {
   signal?: AbortSignal;
   /**
-   * For a query that can outlast the timeout on a healthy server. Its timeout marks the server
-   * unreachable only if a health check fails too.
+   * For a query that can time out or be cut off on a healthy server. Without a response, it marks
+   * the server unreachable only if a health check fails too.
    */
   isSlowQuery?: boolean;
+  /** For a request that the user does not wait for. It affects the status as a slow query does. */
+  isBackground?: boolean;
 }
+
+export const CANCELLED = { ok: false, error: { kind: 'cancelled' } } as const;
 
 /**
  * Runs `request` with the active server's client and updates that server's status. The result is
@@ -23,58 +28,63 @@ export interface ServerRequestOptions {
  */
 export function runServerRequest<Value>(
   request: ServerRequest<Value>,
-  { signal, isSlowQuery = false }: ServerRequestOptions = {},
+  { signal, isSlowQuery = false, isBackground = false }: ServerRequestOptions = {},
 ): AppThunk<Promise<Result<Value>>> {
   return async (dispatch, getState, { connection }) => {
-    const server = selectActiveServer(getState());
-    if (!server) {
-      return { ok: false, error: { kind: 'cancelled' } };
-    }
     if (!selectIsNetworkConnected(getState())) {
       return { ok: false, error: { kind: 'unreachable', cause: 'network' } };
     }
+    const record = connection.recordRequest();
+    const result = await dispatch(sendToActiveServer(request, signal));
 
-    const result = await settleRequest(async () => {
-      const client = await connection.getClient(server);
-      return request(signal ? client.withSignal(signal) : client);
-    });
-
-    const currentServer = selectActiveServer(getState());
-    if (signal?.aborted || currentServer?.id !== server.id) {
-      return { ok: false, error: { kind: 'cancelled' } };
-    }
-    if (
-      isSlowQuery &&
-      !result.ok &&
-      result.error.kind === 'unreachable' &&
-      result.error.cause === 'timeout'
-    ) {
-      void dispatch(runServerRequest(client => client.getHealth()));
-      return result;
-    }
-    const status = getNextStatus(currentServer.status, result);
-    if (status !== currentServer.status) {
-      dispatch(serverUpdated({ id: server.id, status, lastCheckedAt: new Date().toISOString() }));
+    const evidence = getStatusEvidence(result);
+    if (evidence === 'noResponse' && (isSlowQuery || isBackground || record.hasLaterResponse())) {
+      void dispatch(checkServerHealth());
+    } else {
+      dispatch(applyStatusEvidence(evidence, record));
     }
     return result;
   };
 }
 
-function getNextStatus(status: ServerStatus, result: Result<unknown>): ServerStatus {
-  if (result.ok) {
-    return 'ok';
-  }
-  switch (result.error.kind) {
-    case 'keyRejected':
-    case 'credentialsMissing':
-      return 'unauthorized';
-    case 'unreachable':
-      return 'unreachable';
-    case 'cancelled':
-    case 'linkNotAddressable':
-      return status;
-    default:
-      // Any other error is a response, which proves that the server is reachable but not that the key is valid.
-      return status === 'unreachable' ? 'ok' : status;
-  }
+function sendToActiveServer<Value>(
+  request: ServerRequest<Value>,
+  signal?: AbortSignal,
+): AppThunk<Promise<Result<Value>>> {
+  return async (_dispatch, getState, { connection }) => {
+    const server = selectActiveServer(getState());
+    if (!server) {
+      return CANCELLED;
+    }
+    const result = await settleRequest(async () => {
+      const client = await connection.getClient(server);
+      return request(signal ? client.withSignal(signal) : client);
+    });
+    return signal?.aborted || selectActiveServerId(getState()) !== server.id ? CANCELLED : result;
+  };
+}
+
+function checkServerHealth(): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, { connection }) => {
+    const record = connection.recordRequest();
+    const result = await dispatch(sendToActiveServer(client => client.getHealth()));
+    // The health request carries no API key, so its success says nothing about the key.
+    dispatch(applyStatusEvidence(result.ok ? 'response' : getStatusEvidence(result), record));
+  };
+}
+
+function applyStatusEvidence(evidence: StatusEvidence, record: RequestRecord): AppThunk {
+  return (dispatch, getState) => {
+    const server = selectActiveServer(getState());
+    if (!server || evidence === 'none' || (evidence === 'noResponse' && record.hasLaterResponse())) {
+      return;
+    }
+    if (evidence !== 'noResponse') {
+      record.markAnswered();
+    }
+    const status = getNextStatus(server.status, evidence);
+    if (status !== server.status) {
+      dispatch(serverUpdated({ id: server.id, status, lastCheckedAt: new Date().toISOString() }));
+    }
+  };
 }

@@ -88,7 +88,10 @@ export function refreshServerDetails(signal: AbortSignal): AppThunk<Promise<void
   return async (dispatch, getState) => {
     const id = selectActiveServerId(getState());
     const result = await dispatch(
-      runServerRequest(client => Promise.all([client.getHealth(), client.listDomains()]), { signal }),
+      runServerRequest(client => Promise.all([client.getHealth(), client.listDomains()]), {
+        signal,
+        isBackground: true,
+      }),
     );
     if (id !== null && result.ok) {
       const [{ version }, domains] = result.value;
