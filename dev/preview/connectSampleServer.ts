@@ -3,7 +3,7 @@ import { saveServer } from '../../src/store/serverThunks';
 import { selectStartupStatus } from '../../src/store/sessionSlice';
 import { DEFAULT_VERSION, TEST_API_KEY } from '../server/constants';
 
-function waitForStartup(store: AppStore): Promise<void> {
+export function waitForStartup(store: AppStore): Promise<void> {
   return new Promise(resolve => {
     const unsubscribe = store.subscribe(() => {
       if (selectStartupStatus(store.getState()) === 'loading') return;

@@ -16,6 +16,8 @@ export async function launchApp(root: Root, parameters: LaunchParameters): Promi
   document.body.classList.toggle('framed', window !== window.parent);
   if (scenario) localStorage.clear();
 
+  // The benchmark times a launch from this mark.
+  performance.mark('start');
   const fakeServices = createPreviewServices(parameters);
   const services = addBrowserEffects(fakeServices);
   const store = createAppStore(services);
