@@ -14,7 +14,8 @@ function skipRequest(): AppThunk<Promise<Result<never>>> {
  */
 export function useFocusedRequest<Value>(
   createThunk: RequestThunkFactory<Value> | null,
+  input?: unknown,
 ): RequestState<Value> {
   const isFocused = useIsFocused();
-  return useRequest<Value>(isFocused && createThunk ? createThunk : skipRequest);
+  return useRequest<Value>(isFocused && createThunk ? createThunk : skipRequest, input);
 }

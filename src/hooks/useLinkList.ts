@@ -4,6 +4,7 @@ import { loadLinkList, loadNextLinkPage, syncLinkCache } from '../store/linkRead
 import {
   selectHasMoreLinks,
   selectHasSavedLinks,
+  selectIsListBehindViewport,
   selectLinkQuery,
   selectListEndOffset,
   selectVisibleLinks,
@@ -71,11 +72,12 @@ function useNextLinkPage(isReloading: boolean, isListEmpty: boolean): NextLinkPa
   const query = useAppSelector(selectLinkQuery);
   const endOffset = useAppSelector(selectListEndOffset);
   const isAvailable = useAppSelector(selectHasMoreLinks);
+  const isBehindViewport = useAppSelector(selectIsListBehindViewport);
   const [requestedPage, setRequestedPage] = useState<{ query: LinkQuery; endOffset: number | null }>();
 
   const isRequested = requestedPage?.query === query && requestedPage.endOffset === endOffset;
-  const shouldLoad = isAvailable && !isReloading && (isRequested || isListEmpty);
-  const { error, reload } = useFocusedRequest(shouldLoad ? loadNextLinkPage : null);
+  const shouldLoad = isAvailable && !isReloading && (isRequested || isListEmpty || isBehindViewport);
+  const { error, reload } = useFocusedRequest(shouldLoad ? loadNextLinkPage : null, endOffset);
 
   return { isAvailable, error, load: () => setRequestedPage({ query, endOffset }), retry: reload };
 }

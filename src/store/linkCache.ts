@@ -1,9 +1,8 @@
-import type { LinkScan } from '../services/shlink/scanLinks';
 import type { ShortLink } from '../types/links';
 import { findOldestLink } from '../utils/findOldestLink';
 import { getLinkKey } from '../utils/getLinkKey';
 import { compareLinks, matchesQuery } from '../utils/linkQuery';
-import type { LinksState } from './linksSlice';
+import type { CompletedScan, LinksState } from './linksSlice';
 
 /** An unchanged link keeps its object, so its row does not render again and storage is not rewritten. */
 export function storeLinks(state: LinksState, links: ShortLink[]): void {
@@ -29,12 +28,12 @@ export function removeLinks(state: LinksState, keys: string[]): void {
 }
 
 /** Removes the links that `scan`, an unfiltered scan from the newest link on, would contain if they existed. */
-export function removeLinksDeletedElsewhere(state: LinksState, scan: LinkScan): void {
-  const scannedKeys = new Set(scan.links.map(getLinkKey));
+export function removeLinksDeletedElsewhere(state: LinksState, scan: CompletedScan): void {
+  const existingKeys = new Set([...scan.links.map(getLinkKey), ...(scan.concurrentKeys ?? [])]);
   const isComplete = scan.endOffset >= scan.totalRowCount;
   const oldestLink = findOldestLink(scan.links);
   const deletedKeys = Object.entries(state.entities)
-    .filter(([key]) => !scannedKeys.has(key))
+    .filter(([key]) => !existingKeys.has(key))
     .filter(([, link]) => isComplete || (oldestLink && compareLinks(link, oldestLink, 'newest') < 0))
     .map(([key]) => key);
   removeLinks(state, deletedKeys);
@@ -62,6 +61,11 @@ export function updateListMembership(state: LinksState, link: ShortLink, nowMs: 
   } else if (list.endOffset >= list.totalRowCount) {
     list.keys.push(linkKey);
   }
+}
+
+/** Whether replacing the saved copy with the loaded rows would remove the rows that the user is viewing. */
+export function isListBehindViewport({ list, viewedSavedRowCount }: LinksState): boolean {
+  return list !== null && list.endOffset < list.totalRowCount && list.keys.length < viewedSavedRowCount;
 }
 
 function areLinksEqual(first: ShortLink, second: ShortLink): boolean {

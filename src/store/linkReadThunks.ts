@@ -6,15 +6,23 @@ import { scanLinks, type LinkScan } from '../services/shlink/scanLinks';
 import type { Result } from '../types/errors';
 import type { LinkIdentifier, LinkQuery, ShortLink } from '../types/links';
 import { getLinkKey } from '../utils/getLinkKey';
+import { selectIsShowingSavedCopy } from './linkSelectors';
 import {
   cacheSynced,
   linkRemoved,
   linksReceived,
   listExtended,
   listLoaded,
+  savedCopyScrolled,
+  type CompletedScan,
   type LinkList,
 } from './linksSlice';
-import { runServerRequest, type ServerRequest, type ServerRequestOptions } from './runServerRequest';
+import {
+  CANCELLED,
+  runServerRequest,
+  type ServerRequest,
+  type ServerRequestOptions,
+} from './runServerRequest';
 import { selectActiveServer } from './serversSlice';
 import type { AppThunk } from './types';
 
@@ -25,8 +33,6 @@ interface ScanRequest extends ServerRequestOptions {
   minimumEndOffset: number;
 }
 
-const CANCELLED = { ok: false, error: { kind: 'cancelled' } } as const;
-
 /** Repeats `request` if a write was confirmed meanwhile, so that its response cannot undo that write. */
 export function runLinkRead<Value>(
   request: ServerRequest<Value>,
@@ -35,7 +41,8 @@ export function runLinkRead<Value>(
   return async (dispatch, getState) => {
     const { writeCount } = getState().links;
     const result = await dispatch(runServerRequest(request, options));
-    const isStale = result.ok && writeCount !== getState().links.writeCount;
+    const hasLinkData = result.ok || result.error.kind === 'linkNotFound';
+    const isStale = hasLinkData && writeCount !== getState().links.writeCount;
     return isStale ? dispatch(runLinkRead(request, options)) : result;
   };
 }
@@ -64,22 +71,26 @@ export function loadLinkList(signal: AbortSignal, minimumEndOffset = 0): AppThun
 
 export function loadNextLinkPage(signal: AbortSignal): AppThunk<Promise<Result<LinkScan>>> {
   return async (dispatch, getState) => {
-    const { query, list } = getState().links;
+    const { query, list, viewedSavedRowCount } = getState().links;
     if (!list) {
       return CANCELLED;
+    }
+    const missingRowCount = viewedSavedRowCount - list.keys.length;
+    if (missingRowCount > 0) {
+      return dispatch(loadLinkList(signal, list.endOffset + missingRowCount));
     }
     const minimumEndOffset = list.endOffset + 1;
     const result = await dispatch(
       requestScan({ query, startOffset: list.endOffset, minimumEndOffset, signal }),
     );
 
-    const { query: currentQuery, list: currentList } = getState().links;
+    const { query: currentQuery, list: currentList, writeCount } = getState().links;
     if (currentQuery !== query || currentList?.endOffset !== list.endOffset) {
       return CANCELLED;
     }
     // Shlink answers 500 when deletions have moved the page past the end.
     const hasListShifted = result.ok
-      ? !continuesList(currentList, result.value)
+      ? currentList.writeCount !== writeCount || !continuesList(currentList, result.value)
       : result.error.kind === 'serverError';
     if (hasListShifted) {
       return dispatch(loadLinkList(signal, minimumEndOffset));
@@ -88,6 +99,14 @@ export function loadNextLinkPage(signal: AbortSignal): AppThunk<Promise<Result<L
       dispatch(listExtended(result.value));
     }
     return result;
+  };
+}
+
+export function reportViewedRowCount(rowCount: number): AppThunk {
+  return (dispatch, getState) => {
+    if (selectIsShowingSavedCopy(getState())) {
+      dispatch(savedCopyScrolled(rowCount));
+    }
   };
 }
 
@@ -108,7 +127,7 @@ export function syncLinkCache(signal: AbortSignal): AppThunk<Promise<void>> {
         startOffset: 0,
         minimumEndOffset: MAX_CACHED_LINK_COUNT,
         signal,
-        isSlowQuery: true,
+        isBackground: true,
       }),
     );
     if (result.ok) {
@@ -118,7 +137,7 @@ export function syncLinkCache(signal: AbortSignal): AppThunk<Promise<void>> {
 }
 
 /** Updates one cached link, or removes it if the server no longer has it. */
-export function loadLink(link: LinkIdentifier, signal: AbortSignal): AppThunk<Promise<Result<ShortLink>>> {
+export function loadLink(link: LinkIdentifier, signal?: AbortSignal): AppThunk<Promise<Result<ShortLink>>> {
   return async dispatch => {
     const result = await dispatch(runLinkRead(client => client.getLink(link), { signal }));
     if (result.ok) {
@@ -135,7 +154,7 @@ function requestScan({
   startOffset,
   minimumEndOffset,
   ...options
-}: ScanRequest): AppThunk<Promise<Result<LinkScan>>> {
+}: ScanRequest): AppThunk<Promise<Result<CompletedScan>>> {
   return async (dispatch, getState) => {
     const server = selectActiveServer(getState());
     if (!server) {
@@ -147,7 +166,13 @@ function requestScan({
       startOffset: Math.floor(startOffset / search.pageSize) * search.pageSize,
       endOffset: Math.max(Math.ceil(minimumEndOffset / search.pageSize), 1) * search.pageSize,
     };
-    return dispatch(runLinkRead(client => scanLinks(client, search, range), options));
+    const { entities } = getState().links;
+    const result = await dispatch(runLinkRead(client => scanLinks(client, search, range), options));
+    if (!result.ok) {
+      return result;
+    }
+    const concurrentKeys = Object.keys(getState().links.entities).filter(key => !(key in entities));
+    return { ok: true, value: { ...result.value, concurrentKeys } };
   };
 }
 

@@ -3,6 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { LinkIdentifier, LinkQuery, ShortLink, TagSummary } from '../types/links';
 import { getLinkKey } from '../utils/getLinkKey';
 import { matchesQuery, sortLinks } from '../utils/linkQuery';
+import { isListBehindViewport } from './linkCache';
 import { selectIsOffline } from './serversSlice';
 import { selectSyncCount } from './sessionSlice';
 import type { RootState } from './types';
@@ -30,9 +31,13 @@ export function selectHasMoreLinks(state: RootState): boolean {
   return list !== null && list.endOffset < list.totalRowCount && !selectIsOffline(state);
 }
 
-/** The list shows the saved copy while offline and until the server has answered the current query. */
+export function selectIsListBehindViewport(state: RootState): boolean {
+  return isListBehindViewport(state.links);
+}
+
+/** The list shows the saved copy while offline and until the server's rows reach the scroll position. */
 export function selectIsShowingSavedCopy(state: RootState): boolean {
-  return state.links.list === null || selectIsOffline(state);
+  return state.links.list === null || selectIsOffline(state) || selectIsListBehindViewport(state);
 }
 
 export function selectVisibleLinks(state: RootState): ShortLink[] {

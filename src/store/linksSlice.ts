@@ -5,12 +5,25 @@ import type { LinkScan } from '../services/shlink/scanLinks';
 import type { LinkIdentifier, LinkQuery, ShortLink } from '../types/links';
 import { getLinkKey } from '../utils/getLinkKey';
 import { isQueryFiltered } from '../utils/linkQuery';
-import { removeLinks, removeLinksDeletedElsewhere, storeLinks, updateListMembership } from './linkCache';
+import {
+  isListBehindViewport,
+  removeLinks,
+  removeLinksDeletedElsewhere,
+  storeLinks,
+  updateListMembership,
+} from './linkCache';
 import { activeServerChanged } from './serversSlice';
 
 /** The rows that the server has returned for the current query. */
 export interface LinkList extends Omit<LinkScan, 'links'> {
   keys: string[];
+  /** The slice's `writeCount` when the rows were loaded. A later write may have moved the page boundaries. */
+  writeCount: number;
+}
+
+export interface CompletedScan extends LinkScan {
+  /** The links that other responses added during the scan, which may therefore be newer than it. */
+  concurrentKeys?: string[];
 }
 
 /** A create request that the server may have committed although it reported no success. */
@@ -18,6 +31,8 @@ export interface UnconfirmedCreate {
   attemptedAt: string;
   /** The cached links to the same long URL before the attempt. */
   existingKeys: string[];
+  /** The form that made the attempt. */
+  formId?: string;
 }
 
 export interface LinksState {
@@ -29,6 +44,8 @@ export interface LinksState {
   query: LinkQuery;
   /** `null` until the server has answered the current query. */
   list: LinkList | null;
+  /** How far the user has scrolled into the saved copy, until `list` has at least as many rows. */
+  viewedSavedRowCount: number;
   /** Grows with every confirmed write, which makes the response to an earlier read stale. */
   writeCount: number;
   unconfirmedCreates: Record<string, UnconfirmedCreate>;
@@ -40,6 +57,7 @@ const initialState: LinksState = {
   lastSyncedAt: null,
   query: DEFAULT_LINK_QUERY,
   list: null,
+  viewedSavedRowCount: 0,
   writeCount: 0,
   unconfirmedCreates: {},
 };
@@ -53,12 +71,19 @@ const linksSlice = createSlice({
       if (JSON.stringify(query) !== JSON.stringify(state.query)) {
         state.query = query;
         state.list = null;
+        state.viewedSavedRowCount = 0;
       }
     },
-    listLoaded(state, { payload: scan }: PayloadAction<LinkScan>) {
-      const { links, ...position } = scan;
+    savedCopyScrolled(state, { payload: viewedRowCount }: PayloadAction<number>) {
+      state.viewedSavedRowCount = viewedRowCount;
+    },
+    listLoaded(state, { payload: scan }: PayloadAction<CompletedScan>) {
+      const { links, endOffset, totalRowCount } = scan;
       storeLinks(state, links);
-      state.list = { ...position, keys: links.map(getLinkKey) };
+      state.list = { keys: links.map(getLinkKey), endOffset, totalRowCount, writeCount: state.writeCount };
+      if (!isListBehindViewport(state)) {
+        state.viewedSavedRowCount = 0;
+      }
       if (!isQueryFiltered(state.query) && state.query.sort === 'newest') {
         removeLinksDeletedElsewhere(state, scan);
       }
@@ -70,7 +95,7 @@ const linksSlice = createSlice({
         state.list.endOffset = scan.endOffset;
       }
     },
-    cacheSynced(state, { payload }: PayloadAction<{ scan: LinkScan; syncedAt: string }>) {
+    cacheSynced(state, { payload }: PayloadAction<{ scan: CompletedScan; syncedAt: string }>) {
       storeLinks(state, payload.scan.links);
       removeLinksDeletedElsewhere(state, payload.scan);
       state.lastSyncedAt = payload.syncedAt;
@@ -120,6 +145,7 @@ const linksSlice = createSlice({
 export const linksReducer = linksSlice.reducer;
 export const {
   queryChanged,
+  savedCopyScrolled,
   listLoaded,
   listExtended,
   cacheSynced,

@@ -1,14 +1,15 @@
 import { useCallback, useEffect, useMemo, useRef } from 'react';
-import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
+import { FlatList, StyleSheet, type ListRenderItem, type ViewToken } from 'react-native';
 import type { SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import { useAppSelector } from '../../hooks/useAppStore';
+import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useCopyLink } from '../../hooks/useCopyLink';
 import { useDeleteLink } from '../../hooks/useDeleteLink';
 import type { LinkListState } from '../../hooks/useLinkList';
 import type { LinkSelection } from '../../hooks/useLinkSelection';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { reportViewedRowCount } from '../../store/linkReadThunks';
 import { selectLinkQuery } from '../../store/linkSelectors';
 import { selectIsOffline } from '../../store/serversSlice';
 import type { ShortLink } from '../../types/links';
@@ -29,6 +30,7 @@ export function LinkList({
   list,
   selection: { selectedKeys, toggleLink },
 }: LinkListProps): React.JSX.Element {
+  const dispatch = useAppDispatch();
   const navigation = useRootNavigation();
   const copyLink = useCopyLink();
   const deleteLink = useDeleteLink();
@@ -39,6 +41,16 @@ export function LinkList({
   const swipedRowRef = useRef<SwipeableMethods>(null);
 
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [query]);
+
+  const reportViewedRows = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken[] }) => {
+      const lastIndex = viewableItems.at(-1)?.index;
+      if (typeof lastIndex === 'number') {
+        dispatch(reportViewedRowCount(lastIndex + 1));
+      }
+    },
+    [dispatch],
+  );
 
   const replaceSwipedRow = useCallback((row: SwipeableMethods | null) => {
     if (swipedRowRef.current !== row) {
@@ -84,6 +96,7 @@ export function LinkList({
       windowSize={WINDOW_SIZE}
       onEndReached={list.nextPage.load}
       onEndReachedThreshold={1}
+      onViewableItemsChanged={reportViewedRows}
       onScrollBeginDrag={() => replaceSwipedRow(null)}
       refreshControl={refreshControl}
       keyboardDismissMode="on-drag"
