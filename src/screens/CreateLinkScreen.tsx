@@ -1,3 +1,4 @@
+import { useId } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LinkForm } from '../components/linkForm/LinkForm';
@@ -35,12 +36,13 @@ export function CreateLinkScreen({ navigation, route }: RootScreenProps<'CreateL
   const { haptics } = useDeviceServices();
   const showToast = useToast();
   const copyLink = useCopyLink();
+  const formId = useId();
   const isAutoCopyEnabled = useAppSelector(state => selectSettings(state).autoCopy);
 
   async function saveLink(form: ParsedLinkForm): Promise<Result<ShortLink>> {
     const { longUrl, customSlug, domain } = form;
     const result = await dispatch(
-      createLink({ ...getLinkChanges(DEFAULT_LINK_FIELDS, form), longUrl, customSlug, domain }),
+      createLink({ ...getLinkChanges(DEFAULT_LINK_FIELDS, form), longUrl, customSlug, domain }, formId),
     );
     if (result.ok && isAutoCopyEnabled) {
       copyLink(result.value, t('linkForm.createdAndCopied'));

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LinkForm } from '../components/linkForm/LinkForm';
@@ -9,9 +9,10 @@ import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { selectLink } from '../store/linkSelectors';
 import { updateLink } from '../store/linkWriteThunks';
 import type { Result } from '../types/errors';
-import type { ShortLink } from '../types/links';
+import type { LinkFields, ShortLink } from '../types/links';
 import type { RootScreenProps } from '../types/navigation';
 import { getLinkChanges } from '../utils/getLinkChanges';
+import { isInconclusiveError } from '../utils/isInconclusiveError';
 import { getLinkFormValues } from '../utils/linkFormValues';
 import type { ParsedLinkForm } from '../utils/parseLinkForm';
 
@@ -23,6 +24,8 @@ export function EditLinkScreen({ navigation, route }: RootScreenProps<'EditLink'
   const currentLink = useAppSelector(state => selectLink(state, route.params));
   // A sync can update or evict the cached link. Compared with that, untouched fields would count as changes.
   const [initialLink] = useState(currentLink);
+  // The server may hold the fields of a failed attempt, so a field that is set back must be sent too.
+  const unconfirmedAttemptsRef = useRef<LinkFields[]>([]);
 
   if (!initialLink) {
     return (
@@ -37,7 +40,9 @@ export function EditLinkScreen({ navigation, route }: RootScreenProps<'EditLink'
   }
 
   const saveLink = async (form: ParsedLinkForm): Promise<Result<ShortLink>> => {
-    const changes = getLinkChanges(initialLink, form);
+    const changes = [initialLink, ...unconfirmedAttemptsRef.current]
+      .map(fields => getLinkChanges(fields, form))
+      .reduce((allChanges, fieldChanges) => ({ ...allChanges, ...fieldChanges }));
     if (Object.keys(changes).length === 0) {
       return { ok: true, value: initialLink };
     }
@@ -45,6 +50,8 @@ export function EditLinkScreen({ navigation, route }: RootScreenProps<'EditLink'
     if (result.ok) {
       haptics.playLightImpact();
       showToast(t('linkForm.updated'));
+    } else if (isInconclusiveError(result.error)) {
+      unconfirmedAttemptsRef.current.push(form);
     }
     return result;
   };

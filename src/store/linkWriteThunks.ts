@@ -2,6 +2,8 @@ import { recoverCreatedLink } from '../services/shlink/recoverCreatedLink';
 import type { Result, ShlinkError } from '../types/errors';
 import type { LinkChanges, LinkDraft, LinkIdentifier, ShortLink } from '../types/links';
 import { getLinkKey } from '../utils/getLinkKey';
+import { isInconclusiveError } from '../utils/isInconclusiveError';
+import { loadLink } from './linkReadThunks';
 import {
   createConfirmed,
   createLeftUnconfirmed,
@@ -13,23 +15,22 @@ import {
 import { runServerRequest } from './runServerRequest';
 import type { AppThunk } from './types';
 
-/** After these errors the server may have committed the write. */
-export const INCONCLUSIVE_ERROR_KINDS: ShlinkError['kind'][] = [
-  'unreachable',
-  'serverError',
-  'invalidResponse',
-];
+const DELETED = { ok: true, value: undefined } as const;
 
-/** Repeating a draft whose first attempt was inconclusive returns that attempt's link, if it exists. */
-export function createLink(draft: LinkDraft): AppThunk<Promise<Result<ShortLink>>> {
+/**
+ * Repeating a draft whose first attempt was inconclusive returns that attempt's link, if it exists.
+ * Only the same `formId` may change that link: another form's different fields mean a second link.
+ */
+export function createLink(draft: LinkDraft, formId?: string): AppThunk<Promise<Result<ShortLink>>> {
   return async (dispatch, getState) => {
     const draftKey = JSON.stringify([draft.longUrl, draft.domain ?? null, draft.customSlug ?? null]);
     const earlierAttempt = getState().links.unconfirmedCreates[draftKey];
-    const attempt = earlierAttempt ?? describeAttempt(getState().links, draft);
+    const attempt = earlierAttempt ?? { ...describeAttempt(getState().links, draft), formId };
+    const recovery = { ...attempt, canUpdateLink: attempt.formId === formId };
 
     const result = await dispatch(
       runServerRequest(async client => {
-        const recoveredLink = earlierAttempt && (await recoverCreatedLink(client, draft, earlierAttempt));
+        const recoveredLink = earlierAttempt && (await recoverCreatedLink(client, draft, recovery));
         return recoveredLink ?? client.createLink(draft);
       }),
     );
@@ -37,7 +38,7 @@ export function createLink(draft: LinkDraft): AppThunk<Promise<Result<ShortLink>
     if (result.ok) {
       dispatch(createConfirmed(draftKey));
       dispatch(linkSaved({ link: result.value, nowMs: Date.now() }));
-    } else if (INCONCLUSIVE_ERROR_KINDS.includes(result.error.kind)) {
+    } else if (isInconclusiveError(result.error)) {
       dispatch(createLeftUnconfirmed({ draftKey, attempt }));
     }
     return result;
@@ -49,6 +50,10 @@ export function updateLink(link: ShortLink, changes: LinkChanges): AppThunk<Prom
     const result = await dispatch(runServerRequest(client => client.updateLink(link, changes)));
     if (result.ok) {
       dispatch(linkSaved({ link: result.value, nowMs: Date.now() }));
+    } else if (result.error.kind === 'linkNotFound') {
+      dispatch(linkRemoved({ domain: link.domain, shortCode: link.shortCode }));
+    } else if (isVerifiable(result.error)) {
+      await dispatch(loadLink(link));
     }
     return result;
   };
@@ -57,13 +62,23 @@ export function updateLink(link: ShortLink, changes: LinkChanges): AppThunk<Prom
 /** Removes the cached link once the server confirms. A link that is already gone counts as deleted. */
 export function deleteLink({ domain, shortCode }: LinkIdentifier): AppThunk<Promise<Result<void>>> {
   return async dispatch => {
-    const result = await dispatch(runServerRequest(client => client.deleteLink({ domain, shortCode })));
-    if (!result.ok && result.error.kind !== 'linkNotFound') {
+    const link = { domain, shortCode };
+    const result = await dispatch(runServerRequest(client => client.deleteLink(link)));
+    if (result.ok || result.error.kind === 'linkNotFound') {
+      dispatch(linkRemoved(link));
+      return DELETED;
+    }
+    if (!isVerifiable(result.error)) {
       return result;
     }
-    dispatch(linkRemoved({ domain, shortCode }));
-    return { ok: true, value: undefined };
+    const lookup = await dispatch(loadLink(link));
+    return !lookup.ok && lookup.error.kind === 'linkNotFound' ? DELETED : result;
   };
+}
+
+/** Whether a read can tell at once if the write was committed. After a timeout it would double the wait. */
+function isVerifiable(error: ShlinkError): boolean {
+  return isInconclusiveError(error) && error.kind !== 'unreachable';
 }
 
 function describeAttempt({ entities }: LinksState, { longUrl }: LinkDraft): UnconfirmedCreate {

@@ -16,7 +16,7 @@ const CANDIDATE_PAGE_SIZE = 500;
 export async function recoverCreatedLink(
   client: ShlinkClient,
   draft: LinkDraft,
-  attempt: { attemptedAt: string; existingKeys: string[] },
+  attempt: { attemptedAt: string; existingKeys: string[]; canUpdateLink: boolean },
 ): Promise<ShortLink | null> {
   const { items } = await client.listLinks({
     page: 1,
@@ -36,7 +36,10 @@ export async function recoverCreatedLink(
     ...draft,
     title: draft.title ?? link.title,
   });
-  return Object.keys(changes).length === 0 ? link : client.updateLink(link, changes);
+  if (Object.keys(changes).length === 0) {
+    return link;
+  }
+  return attempt.canUpdateLink ? client.updateLink(link, changes) : null;
 }
 
 function matchesDraft(link: ShortLink, { longUrl, domain, customSlug }: LinkDraft): boolean {
