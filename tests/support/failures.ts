@@ -58,6 +58,13 @@ export const FAILURES: RequestFailure[] = [
   },
 ];
 
+/** The failures that can also follow a write that the server has committed. */
+export const INCONCLUSIVE_FAILURES = FAILURES.filter(
+  ({ response }) =>
+    ['noResponse', 'connectionResetMidBody', 'truncatedJson'].includes(response.mode) ||
+    response.status === 502,
+);
+
 /**
  * Fails the requests that match `request` (`{}` for all) until `server.clearFailures()`, and runs `action`.
  * Without a response, it then expires the timeouts of the unanswered requests and of no others.
@@ -96,4 +103,12 @@ export async function waitUntilIdle() {
     );
     expect(busyElements.map(({ type, props }) => props['aria-label'] ?? type)).toEqual([]);
   });
+}
+
+/** Waits for `failure`'s message, or for `offlineMessage` if it makes the server unreachable, and for idleness. */
+export async function expectFailureShown(failure: RequestFailure, offlineMessage: string | RegExp) {
+  const message = failure.serverStatus === 'unreachable' ? offlineMessage : failure.message;
+  await screen.findAllByText(message);
+  await waitUntilIdle();
+  expect(screen.getAllByText(message)[0]).toBeOnTheScreen();
 }

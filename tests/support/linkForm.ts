@@ -5,6 +5,7 @@ import type { FakeShlinkServer } from '../../dev/server/startFakeShlinkServer';
 import { renderConnectedApp } from './renderApp';
 
 export const LONG_URL = 'https://example.com/sale';
+export const FORM_OFFLINE_NOTICE = 'Can’t reach the server. Reconnect to save this link.';
 
 export async function openCreateForm(server: FakeShlinkServer, options: FakeDeviceOptions = {}) {
   const app = await renderConnectedApp(server, { initialUrl: 'app://create', ...options });
@@ -54,4 +55,13 @@ export async function saveForm() {
 /** Returns the bodies of the POST and PATCH requests that `server` has received. */
 export function getWriteBodies(server: FakeShlinkServer) {
   return server.requests.filter(({ method }) => ['POST', 'PATCH'].includes(method)).map(({ body }) => body);
+}
+
+/** Saves again after a failure. While the server counts as unreachable, Retry must enable Save first. */
+export async function retrySave() {
+  if (screen.queryByText(FORM_OFFLINE_NOTICE)) {
+    fireEvent.press(screen.getByText('Retry'));
+    await screen.findByText('The server didn’t answer your last attempt. Save again.');
+  }
+  await saveForm();
 }

@@ -5,6 +5,7 @@ import type { TestApp } from './createTestStore';
 import { renderConnectedApp } from './renderApp';
 
 export const LIST_REQUEST = { method: 'GET', path: '/short-urls' };
+export const OFFLINE_NOTICE = 'Offline – showing saved copy';
 
 /** Resolves when the first page is shown, the saved copy is filled and the server's domains are known. */
 export async function renderLinkList(
@@ -85,4 +86,19 @@ export function getListRequests(server: FakeShlinkServer) {
   return server.requests.filter(
     ({ method, path }) => method === LIST_REQUEST.method && path === LIST_REQUEST.path,
   );
+}
+
+/** Presses Retry. The notice for a rejected key leads to Settings instead, so there the user pulls the list. */
+export function retryListRequest() {
+  const retryButton = screen.queryByText('Retry');
+  if (retryButton) {
+    fireEvent.press(retryButton);
+  } else {
+    expect(screen.getByText('Open Settings')).toBeOnTheScreen();
+    pullToRefresh();
+  }
+}
+
+export function getSavedLinks({ store }: TestApp) {
+  return store.getState().links.entities;
 }
