@@ -2,13 +2,15 @@ import { AppRegistry } from 'react-native';
 
 import { App } from './App';
 import { ShareApp } from './ShareApp';
-import { APP_COMPONENT_NAME, SHARE_COMPONENT_NAME } from './src/constants/identifiers';
+import { APP_COMPONENT_NAME, SHARE_COMPONENT_NAME, WIDGET_TASK_NAME } from './src/constants/identifiers';
 import { createDeviceServices } from './src/services/device/createDeviceServices';
 import { createAppStore } from './src/store/createAppStore';
+import { createWidgetRefreshMiddleware } from './src/store/createWidgetRefreshMiddleware';
+import { runWidgetTask } from './src/store/runWidgetTask';
 
 // Both Android activities and the widget task run in one JavaScript runtime, so they share one store.
 const services = createDeviceServices();
-const store = createAppStore(services);
+const store = createAppStore(services, [createWidgetRefreshMiddleware()]);
 
 function AppRoot() {
   return <App services={services} store={store} />;
@@ -20,3 +22,4 @@ function ShareRoot({ sharedText }) {
 
 AppRegistry.registerComponent(APP_COMPONENT_NAME, () => AppRoot);
 AppRegistry.registerComponent(SHARE_COMPONENT_NAME, () => ShareRoot);
+AppRegistry.registerHeadlessTask(WIDGET_TASK_NAME, () => () => runWidgetTask(store));

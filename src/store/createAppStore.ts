@@ -2,6 +2,8 @@ import { configureStore, type Middleware, type Store } from '@reduxjs/toolkit';
 
 import type { DeviceServices } from '../types/deviceServices';
 import { createActiveConnection } from './createActiveConnection';
+import { createSharedDocumentMiddleware } from './createSharedDocumentMiddleware';
+import { createSharedDocumentWriter } from './createSharedDocumentWriter';
 import { createPersistence } from './persistence/createPersistence';
 import { networkChanged, sessionReducer } from './sessionSlice';
 import { restoreStoredState } from './startupThunks';
@@ -16,6 +18,7 @@ export function createAppStore(services: DeviceServices, extraMiddleware: Middle
     services,
     persistence,
     connection: createActiveConnection(services.secureStorage),
+    sharedDocuments: createSharedDocumentWriter(services.sharedStorage),
   };
   const store = configureStore({
     reducer: { session: sessionReducer, ...persistence.reducers },
@@ -25,7 +28,7 @@ export function createAppStore(services: DeviceServices, extraMiddleware: Middle
         // Both development checks walk the whole link cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(extraMiddleware),
+      }).concat(createSharedDocumentMiddleware(dependencies.sharedDocuments), ...extraMiddleware),
   });
 
   persistence.attachStore(store);

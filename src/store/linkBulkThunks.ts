@@ -3,6 +3,7 @@ import { planLinkSearch } from '../services/shlink/planLinkSearch';
 import type { Result, ShlinkError } from '../types/errors';
 import type { LinkQuery, ShortLink } from '../types/links';
 import { parseTags, type TagsErrorCode } from '../utils/parseTags';
+import { bulkOperationFinished, bulkOperationStarted } from './activityActions';
 import { loadLink } from './linkReadThunks';
 import { deleteLink, updateLink } from './linkWriteThunks';
 import { runServerRequest } from './runServerRequest';
@@ -42,6 +43,7 @@ export function runBulkOperation(
 ): AppThunk<Promise<BulkOutcome>> {
   return async dispatch => {
     const outcome: BulkOutcome = { succeededLinks: [], failures: [] };
+    dispatch(bulkOperationStarted());
     for (const [index, link] of links.entries()) {
       if (signal.aborted) {
         break;
@@ -65,6 +67,7 @@ export function runBulkOperation(
       }
       onProgress({ processedCount: index + 1, totalCount: links.length });
     }
+    dispatch(bulkOperationFinished());
     return outcome;
   };
 }

@@ -6,6 +6,7 @@ import type { ShortLink } from '../types/links';
 import type { VisitSeries } from '../types/statistics';
 import type { VisitScope, VisitTotals } from '../types/visits';
 import { getCachedFinishedDays, getScopeKey } from '../utils/visitSeries';
+import { topLinksRequested, totalsRequested } from './activityActions';
 import { runLinkRead } from './linkReadThunks';
 import { linksReceived } from './linksSlice';
 import { runServerRequest } from './runServerRequest';
@@ -18,13 +19,17 @@ export interface ServerOverview {
   topLinks: ShortLink[];
 }
 
-export interface VisitSeriesRequest extends Pick<DailyVisitsRequest, 'dayCount' | 'onProgress' | 'onSample'> {
+export interface VisitSeriesRequest extends Pick<
+  DailyVisitsRequest,
+  'dayCount' | 'onProgress' | 'onBreakdown'
+> {
   scope: VisitScope;
   signal: AbortSignal;
 }
 
 export function loadServerTotals(signal?: AbortSignal): AppThunk<Promise<Result<VisitTotals>>> {
   return async dispatch => {
+    dispatch(totalsRequested());
     const result = await dispatch(
       runLinkRead(client => client.getVisitTotals(), { signal, isSlowQuery: true }),
     );
@@ -37,6 +42,7 @@ export function loadServerTotals(signal?: AbortSignal): AppThunk<Promise<Result<
 
 export function loadTopLinks(signal?: AbortSignal): AppThunk<Promise<Result<ShortLink[]>>> {
   return async dispatch => {
+    dispatch(topLinksRequested());
     const result = await dispatch(
       runLinkRead(
         async client => {

@@ -3,6 +3,7 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 import type { DeviceServices } from '../types/deviceServices';
 import type { Settings } from '../types/settings';
 import type { ActiveConnection } from './createActiveConnection';
+import type { SharedDocumentWriter } from './createSharedDocumentWriter';
 import type { LinksState } from './linksSlice';
 import type { Persistence } from './persistence/createPersistence';
 import type { ServersState } from './serversSlice';
@@ -21,6 +22,7 @@ export interface ThunkDependencies {
   services: DeviceServices;
   connection: ActiveConnection;
   persistence: Persistence;
+  sharedDocuments: SharedDocumentWriter;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, ThunkDependencies, UnknownAction>;
