@@ -1,11 +1,15 @@
+import { ErrorBoundary } from 'react-error-boundary';
+
 import { AppProviders, type AppDependencies } from './src/components/AppProviders';
-import { AppText } from './src/components/ui/AppText';
+import { ShareCrashNotice } from './src/components/share/ShareCrashNotice';
 import { useShareSheetPresence } from './src/hooks/useShareSheetPresence';
+import { ShareScreen } from './src/screens/ShareScreen';
 
 interface ShareAppProps extends AppDependencies {
   sharedText: string;
 }
 
+/** The root of Android's share sheet. It has no background, so the sharing app shows through the backdrop. */
 export function ShareApp({ services, store, sharedText }: ShareAppProps): React.JSX.Element {
   return (
     <AppProviders services={services} store={store}>
@@ -16,5 +20,10 @@ export function ShareApp({ services, store, sharedText }: ShareAppProps): React.
 
 function ShareContent({ sharedText }: Pick<ShareAppProps, 'sharedText'>): React.JSX.Element {
   useShareSheetPresence();
-  return <AppText>{sharedText}</AppText>;
+
+  return (
+    <ErrorBoundary FallbackComponent={ShareCrashNotice}>
+      <ShareScreen sharedText={sharedText} />
+    </ErrorBoundary>
+  );
 }

@@ -30,3 +30,8 @@ export function splitShortUrl({
     : address.lastIndexOf('/') + 1;
   return { hostPart: address.slice(0, codeIndex), shortCode: address.slice(codeIndex) };
 }
+
+/** The host without `www.`, or the whole URL if it has no host. */
+export function getSiteName(url: string): string {
+  return getUrlHost(url).replace(/^www\./, '') || url;
+}

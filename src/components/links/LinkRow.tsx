@@ -9,7 +9,7 @@ import { metrics } from '../../styles/metrics';
 import type { Palette } from '../../styles/palette';
 import { spacingScale } from '../../styles/spacingScale';
 import type { ShortLink } from '../../types/links';
-import { getUrlHost, stripUrlScheme } from '../../utils/urlDisplay';
+import { getSiteName, stripUrlScheme } from '../../utils/urlDisplay';
 import { IconButton } from '../ui/IconButton';
 import { Monogram } from '../ui/Monogram';
 import { PressableOpacity } from '../ui/PressableOpacity';
@@ -88,7 +88,7 @@ export const LinkRow = memo(function LinkRow({
           onLongPress={() => handlers.onToggle(link)}
           style={({ pressed }) => [styles.content, styles.besideCopyButton, pressed && styles.pressed]}
         >
-          <Monogram text={getUrlHost(link.longUrl).replace(/^www\./, '') || link.longUrl} />
+          <Monogram text={getSiteName(link.longUrl)} />
           <LinkSummary link={link} />
         </Pressable>
         <IconButton

@@ -1,0 +1,108 @@
+import { expect } from '@playwright/test';
+
+import type { Scene } from '../support/scene';
+
+type SceneContext = Parameters<Scene['prepare']>[0];
+
+const sharedText = 'Great read - https://example.net/recipes/sourdough-starter';
+const CREATE_REQUEST = { method: 'POST', path: '/short-urls' };
+
+async function shortenSharedLink({ page, app }: SceneContext, tagText = '') {
+  await app.launchConnected({ sharedText });
+  if (tagText) await page.getByLabel('Tags').fill(tagText);
+  await page.getByRole('button', { name: 'Shorten' }).tap();
+}
+
+function createNoLinkScene(name: string, text: string, expectedTitle: string): Scene {
+  return {
+    name,
+    prepare: async ({ page, app }) => {
+      await app.launchConnected({ sharedText: text });
+      await expect(page.getByText(expectedTitle)).toBeVisible();
+    },
+  };
+}
+
+function createFailureScene(name: string, injectFailure: (server: SceneContext['server']) => void): Scene {
+  return {
+    name,
+    prepare: async context => {
+      injectFailure(context.server);
+      await shortenSharedLink(context, 'baking,recipes,');
+      await expect(context.page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    },
+  };
+}
+
+export const shareScenes: Scene[] = [
+  {
+    name: 'share-form',
+    prepare: async ({ page, app }) => {
+      await app.launchConnected({ sharedText });
+      await expect(page.getByRole('button', { name: 'Shorten' })).toBeVisible();
+    },
+  },
+  {
+    name: 'share-busy',
+    prepare: async context => {
+      context.server.holdRequests(CREATE_REQUEST);
+      await shortenSharedLink(context, 'baking,');
+      await expect(context.page.getByRole('button', { name: 'Shorten' })).toBeDisabled();
+    },
+  },
+  {
+    name: 'share-result',
+    prepare: async context => {
+      await shortenSharedLink(context);
+      await expect(context.page.getByRole('button', { name: 'Copied' })).toBeVisible();
+    },
+  },
+  {
+    name: 'share-no-server',
+    prepare: async ({ page, app }) => {
+      await app.launch({ sharedText });
+      await expect(page.getByText('Open the app to connect a server')).toBeVisible();
+    },
+  },
+  {
+    name: 'share-storage-unreadable',
+    prepare: async ({ page, app }) => {
+      await app.launch({ sharedText, storageFailure: 'read' });
+      await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    },
+  },
+  {
+    name: 'share-starting',
+    prepare: async ({ page, app }) => {
+      await app.launch({ sharedText, storageFailure: 'read' });
+      await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+      await page.evaluate(() => {
+        window.deviceServices.keyValueStorage.readDelayMs = 600_000;
+      });
+      await page.getByRole('button', { name: 'Retry' }).tap();
+      await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    },
+  },
+  {
+    name: 'share-key-missing',
+    prepare: async ({ page, app }) => {
+      await app.launchConnected({ sharedText });
+      await page.evaluate(() => {
+        window.deviceServices.secureStorage.failsReads = true;
+      });
+      await page.getByRole('button', { name: 'Shorten' }).tap();
+      await expect(page.getByText('This phone has no API key')).toBeVisible();
+    },
+  },
+  createNoLinkScene('share-no-link', 'Remember to feed the starter', 'No link found'),
+  createNoLinkScene(
+    'share-url-too-long',
+    `https://example.net/${'a'.repeat(2_000)}`,
+    'This link is too long',
+  ),
+  createFailureScene('share-key-rejected', server => server.failRequests({ ...CREATE_REQUEST, status: 401 })),
+  createFailureScene('share-server-error', server => server.failRequests({ ...CREATE_REQUEST, status: 500 })),
+  createFailureScene('share-unreachable', server =>
+    server.failRequests({ ...CREATE_REQUEST, mode: 'connectionReset' }),
+  ),
+];
