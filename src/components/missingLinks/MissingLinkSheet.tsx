@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { useAppSelector } from '../../hooks/useAppStore';
 import { useRequest } from '../../hooks/useRequest';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { getErrorMessage } from '../../localization/getErrorMessage';
@@ -19,8 +20,8 @@ import { Sheet } from '../ui/Sheet';
 import { Skeleton } from '../ui/Skeleton';
 import { SkeletonGroup } from '../ui/SkeletonGroup';
 
-/** Shlink or a proxy can refuse to route a short code with a slash or a dot segment. */
-const UNROUTABLE_ERROR_KINDS: ShlinkError['kind'][] = ['linkNotAddressable', 'routeNotFound'];
+/** Shlink or a proxy can also refuse to route a short code with a slash or a dot segment. */
+const NOT_FOUND_ERROR_KINDS: ShlinkError['kind'][] = ['linkNotFound', 'linkNotAddressable', 'routeNotFound'];
 
 interface MissingLinkSheetProps {
   identifier: LinkIdentifier;
@@ -38,6 +39,7 @@ export function MissingLinkSheet({ identifier, title, onClose }: MissingLinkShee
     error,
     reload,
   } = useRequest(useCallback(signal => loadLink({ domain, shortCode }, signal), [domain, shortCode]));
+  const linkState = useAppSelector(() => link && getLinkState(link, Date.now()));
   const shortCodeError = getShortCodeError(shortCode);
 
   function openCreateForm(): void {
@@ -51,7 +53,7 @@ export function MissingLinkSheet({ identifier, title, onClose }: MissingLinkShee
   }
 
   function renderContent(): React.JSX.Element {
-    if (error && shortCodeError && ['linkNotFound', ...UNROUTABLE_ERROR_KINDS].includes(error.kind)) {
+    if (error && shortCodeError && NOT_FOUND_ERROR_KINDS.includes(error.kind)) {
       return (
         <>
           <AppText color="textMuted">{t(`missingLinks.status.${shortCodeError}`)}</AppText>
@@ -70,10 +72,10 @@ export function MissingLinkSheet({ identifier, title, onClose }: MissingLinkShee
     if (error) {
       return <SectionError message={getErrorMessage(t, error)} onRetry={reload} />;
     }
-    if (link) {
+    if (link && linkState) {
       return (
         <>
-          <AppText color="textMuted">{t(`missingLinks.status.${getLinkState(link, Date.now())}`)}</AppText>
+          <AppText color="textMuted">{t(`missingLinks.status.${linkState}`)}</AppText>
           <Button label={t('missingLinks.open')} onPress={() => openLink(link)} />
         </>
       );

@@ -6,10 +6,10 @@ import { useToast } from '../../contexts/ToastContext';
 import { useAbortableTask } from '../../hooks/useAbortableTask';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { getErrorMessage } from '../../localization/getErrorMessage';
-import { INCONCLUSIVE_ERROR_KINDS } from '../../store/linkWriteThunks';
 import { deleteTag, renameTag } from '../../store/tagThunks';
 import type { AppThunk } from '../../store/types';
 import type { Result } from '../../types/errors';
+import { isInconclusiveError } from '../../utils/isInconclusiveError';
 import { parseTagName, type TagNameErrorCode } from '../../utils/parseTagName';
 
 export interface TagEditor {
@@ -64,7 +64,7 @@ export function useTagEditor(tag: string, onReplaced: (newName: string | null) =
     if (result.ok) {
       onReplaced(newName);
       showToast(t('tags.rename.done', { tag: newName }));
-    } else if (INCONCLUSIVE_ERROR_KINDS.includes(result.error.kind)) {
+    } else if (isInconclusiveError(result.error)) {
       unconfirmedNames.current.add(newName);
     }
   }
