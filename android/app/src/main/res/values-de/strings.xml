@@ -6,7 +6,7 @@
 
     <string name="widget_name">Besuche</string>
     <string name="widget_description">Alle Besuche und deine Top-Links.</string>
-    <string name="widget_total_visits">Besuche gesamt</string>
+    <string name="widget_total_visits">Alle Besuche</string>
     <string name="widget_human">Menschen</string>
     <string name="widget_bot">Bots</string>
     <string name="widget_updated_at">Stand: %1$s</string>

@@ -9,7 +9,7 @@
     <string name="widget_total_visits">Visitas totales</string>
     <string name="widget_human">Personas</string>
     <string name="widget_bot">Bots</string>
-    <string name="widget_updated_at">Datos: %1$s</string>
+    <string name="widget_updated_at">Actualizado: %1$s</string>
     <string name="widget_no_server">Abre la app para conectar un servidor</string>
     <string name="widget_no_snapshot">Toca para cargar tus estadísticas</string>
     <string name="widget_no_visits">Aún no hay visitas registradas</string>
