@@ -1,8 +1,7 @@
 import { useCallback, useState } from 'react';
 
-import { createVisitBreakdown } from '../services/shlink/visits/visitBreakdown';
 import { selectSyncCount } from '../store/sessionSlice';
-import type { VisitBreakdown, VisitSample } from '../types/statistics';
+import type { VisitBreakdown } from '../types/statistics';
 import { useAppSelector } from './useAppStore';
 
 export interface BreakdownCache {
@@ -12,7 +11,6 @@ export interface BreakdownCache {
   /** `false` if `breakdown` is missing or belongs to an earlier `version`. */
   isCurrent: boolean;
   storeBreakdown: (breakdown: VisitBreakdown) => void;
-  storeSample: (sample: VisitSample) => void;
 }
 
 interface CacheEntry {
@@ -30,16 +28,11 @@ export function useBreakdownCache(chartKey: string): BreakdownCache {
     (breakdown: VisitBreakdown) => setEntry({ chartKey, version, breakdown }),
     [chartKey, version],
   );
-  const storeSample = useCallback(
-    (sample: VisitSample) => storeBreakdown(createVisitBreakdown(sample)),
-    [storeBreakdown],
-  );
 
   return {
     breakdown: entry?.chartKey === chartKey ? entry.breakdown : null,
     version,
     isCurrent: entry?.version === version,
     storeBreakdown,
-    storeSample,
   };
 }

@@ -1,7 +1,6 @@
 import { useCallback, useMemo, useState } from 'react';
 
-import { downloadVisitSample } from '../services/shlink/visits/downloadVisits';
-import { extendVisitBreakdown } from '../services/shlink/visits/visitBreakdown';
+import { extendVisitBreakdown, loadVisitBreakdown } from '../services/shlink/visits/visitBreakdown';
 import { runServerRequest } from '../store/runServerRequest';
 import type { ShlinkError } from '../types/errors';
 import type { VisitBreakdown } from '../types/statistics';
@@ -32,7 +31,7 @@ interface VisitBreakdownOptions {
 export function useVisitBreakdown({
   scope,
   dayCount,
-  cache: { breakdown, version, isCurrent, storeBreakdown, storeSample },
+  cache: { breakdown, version, isCurrent, storeBreakdown },
   isSeriesLoading,
 }: VisitBreakdownOptions): VisitBreakdownState {
   const [extension, setExtension] = useState<{ version: string; base: VisitBreakdown } | null>(null);
@@ -43,10 +42,10 @@ export function useVisitBreakdown({
     signal =>
       runServerRequest(
         async client =>
-          storeSample(await downloadVisitSample({ client, scope }, getRecentRange(new Date(), dayCount))),
+          storeBreakdown(await loadVisitBreakdown({ client, scope }, getRecentRange(new Date(), dayCount))),
         { signal, isSlowQuery: true },
       ),
-    [scope, dayCount, storeSample],
+    [scope, dayCount, storeBreakdown],
   );
   const firstPageRequest = useFocusedRequest(isCurrent || isSeriesLoading ? null : loadFirstPage);
 

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { selectCachedSeries } from '../store/statsSlice';
 import { loadVisitSeries } from '../store/statsThunks';
 import type { ShlinkError } from '../types/errors';
-import type { VisitSample, VisitSeries } from '../types/statistics';
+import type { VisitBreakdown, VisitSeries } from '../types/statistics';
 import type { VisitScope } from '../types/visits';
 import { findCachedSeries, getScopeKey } from '../utils/visitSeries';
 import { useAppSelector } from './useAppStore';
@@ -22,11 +22,11 @@ export interface VisitSeriesState {
   retry: () => void;
 }
 
-/** `scope` and `onSample` must be memoized. */
+/** `scope` and `onBreakdown` must be memoized. */
 export function useVisitSeries(
   scope: VisitScope,
   dayCount: number,
-  onSample: (sample: VisitSample) => void,
+  onBreakdown: (breakdown: VisitBreakdown) => void,
 ): VisitSeriesState {
   const cachedSeries = useAppSelector(selectCachedSeries);
   const series = useMemo(
@@ -41,9 +41,9 @@ export function useVisitSeries(
         signal.addEventListener('abort', () => setProgress(null));
         const onProgress = (fraction: number): void =>
           setProgress(fraction < 1 ? Math.floor(fraction * PROGRESS_STEP_COUNT) / PROGRESS_STEP_COUNT : null);
-        return loadVisitSeries({ scope, dayCount, signal, onProgress, onSample });
+        return loadVisitSeries({ scope, dayCount, signal, onProgress, onBreakdown });
       },
-      [scope, dayCount, onSample],
+      [scope, dayCount, onBreakdown],
     ),
   );
 

@@ -23,7 +23,7 @@ export function useVisitStatistics(linkOrServer: VisitScope): VisitStatistics {
   const [dayCount, setDayCount] = useState(DEFAULT_CHART_DAY_COUNT);
 
   const cache = useBreakdownCache(`${dayCount}:${getScopeKey(scope)}`);
-  const chart = useVisitSeries(scope, dayCount, cache.storeSample);
+  const chart = useVisitSeries(scope, dayCount, cache.storeBreakdown);
   const sources = useVisitBreakdown({ scope, dayCount, cache, isSeriesLoading: chart.isLoading });
   return { dayCount, setDayCount, chart, sources };
 }

@@ -6,9 +6,9 @@ export function getVisitDay(visit: Visit): string {
   return getLocalDay(new Date(visit.date));
 }
 
-/** Returns one entry for each of `days`, in their order. Visits on other days are ignored. */
-export function groupVisitsByDay(visits: Visit[], days: string[]): DailyVisits[] {
-  const entriesByDay = new Map(days.map(day => [day, { day, human: 0, bot: 0 }]));
+/** Returns new entries in the order of `entries`. Visits on other days are ignored. */
+export function addVisitsToDays(entries: DailyVisits[], visits: Visit[]): DailyVisits[] {
+  const entriesByDay = new Map(entries.map(entry => [entry.day, { ...entry }]));
   for (const visit of visits) {
     const entry = entriesByDay.get(getVisitDay(visit));
     if (entry) {
@@ -16,6 +16,14 @@ export function groupVisitsByDay(visits: Visit[], days: string[]): DailyVisits[]
     }
   }
   return [...entriesByDay.values()];
+}
+
+/** Returns one entry for each of `days`, in their order. */
+export function groupVisitsByDay(visits: Visit[], days: string[]): DailyVisits[] {
+  return addVisitsToDays(
+    days.map(day => ({ day, human: 0, bot: 0 })),
+    visits,
+  );
 }
 
 export function sumDailyVisits(entries: DailyVisits[]): number {

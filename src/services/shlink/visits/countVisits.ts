@@ -25,11 +25,20 @@ export function countPreviousPeriod(source: VisitSource, dayCount: number, now: 
   return countVisits(source, getRecentRange(now, dayCount, dayCount));
 }
 
-async function countHumansAndBots(source: VisitSource, day: string, range: DateRange): Promise<DailyVisits> {
-  const total = await countVisits(source, range);
+/** Splits `total`, the count of all visits in `range`, into humans and bots. */
+export async function splitVisitTotal(
+  source: VisitSource,
+  day: string,
+  total: number,
+  range = getLocalDayRange(day),
+): Promise<DailyVisits> {
   const human = total === 0 ? 0 : await countVisits(source, range, { excludeBots: true });
   // An import between the two requests can raise the second count above the first.
   return { day, human, bot: Math.max(total - human, 0) };
+}
+
+async function countHumansAndBots(source: VisitSource, day: string, range: DateRange): Promise<DailyVisits> {
+  return splitVisitTotal(source, day, await countVisits(source, range), range);
 }
 
 export function countFinishedDay(source: VisitSource, day: string): Promise<DailyVisits> {

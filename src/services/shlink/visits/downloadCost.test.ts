@@ -5,6 +5,8 @@ it.each([
   ['downloads from a server that compresses', { pageMs: 100, countMs: 80 }, true],
   ['downloads on a connection with high latency', { pageMs: 810, countMs: 600 }, true],
   ['counts on a local network', { pageMs: 60, countMs: 5 }, false],
+  ['counts if a download saves little time', { pageMs: 6, countMs: 5 }, false],
+  ['counts if five concurrent pages could time out', { pageMs: 5_000, countMs: 3_000 }, false],
 ])('%s', (_description, durations, expectedResult) => {
   expect(isDownloadFaster({ pageCount: 9, dayCount: 27 }, durations)).toBe(expectedResult);
 });

@@ -1,14 +1,18 @@
 import { VISIT_PAGE_SIZE, VISIT_REQUEST_CONCURRENCY } from '../../../constants/statistics';
-import type { VisitSample } from '../../../types/statistics';
+import { REQUEST_TIMEOUT_MS } from '../../../constants/timeouts';
+import { getLocalDayRange } from '../../../utils/localDays';
 import { countVisits, type VisitSource } from './countVisits';
 
 /** Downloading this many visits takes as long as counting one day, at 80 ms and 20 Mbit/s uncompressed. */
 const BREAK_EVEN_VISITS_PER_DAY = 180;
 
-/** About 7 MB uncompressed. It bounds the memory and the mobile data that one chart can take. */
-const MAX_DOWNLOADED_VISIT_COUNT = 15 * VISIT_PAGE_SIZE;
-
 const REQUESTS_PER_COUNTED_DAY = 2;
+
+/** A download uses far more data than counting, so it must save a noticeable time. */
+const MIN_SAVED_MS = 250;
+
+/** Leaves a margin for a connection that slows down. */
+const MAX_CONCURRENT_PAGES_MS = (REQUEST_TIMEOUT_MS * 2) / 3;
 
 export interface RemainingWork {
   /** The pages that downloading would request. */
@@ -22,33 +26,57 @@ export interface RequestDurations {
   countMs: number;
 }
 
+export interface LoadPlan {
+  shouldDownload: boolean;
+  /** The day totals that were requested for the decision. Counting does not request them again. */
+  totalsByDay: ReadonlyMap<string, number>;
+}
+
 /** Concurrent requests overlap their latency but share the bandwidth, so transfer times add up. */
+function estimateDurationMs(requestCount: number, latencyMs: number, transferMs: number): number {
+  return Math.ceil(requestCount / VISIT_REQUEST_CONCURRENCY) * latencyMs + requestCount * transferMs;
+}
+
+function arePagesWithinTimeout(pageCount: number, latencyMs: number, transferMs: number): boolean {
+  const concurrentCount = Math.min(pageCount, VISIT_REQUEST_CONCURRENCY);
+  return estimateDurationMs(concurrentCount, latencyMs, transferMs) <= MAX_CONCURRENT_PAGES_MS;
+}
+
 export function isDownloadFaster(work: RemainingWork, { pageMs, countMs }: RequestDurations): boolean {
-  const getLatencyMs = (requestCount: number): number =>
-    Math.ceil(requestCount / VISIT_REQUEST_CONCURRENCY) * countMs;
-  const transferMs = work.pageCount * Math.max(pageMs - countMs, 0);
-  return getLatencyMs(work.pageCount) + transferMs < getLatencyMs(work.dayCount * REQUESTS_PER_COUNTED_DAY);
+  const transferMs = Math.max(pageMs - countMs, 0);
+  const downloadingMs = estimateDurationMs(work.pageCount, countMs, transferMs);
+  const countingMs = estimateDurationMs(work.dayCount * REQUESTS_PER_COUNTED_DAY, countMs, 0);
+  return (
+    countingMs - downloadingMs >= MIN_SAVED_MS && arePagesWithinTimeout(work.pageCount, countMs, transferMs)
+  );
 }
 
 /**
- * Decides between downloading the rest of `firstPage` and counting `dayCount` days. Compression, latency
- * and database time move the break-even point, so above the usual one it times a count and compares.
+ * Decides between downloading `remainingCount` visits and counting `days`. Compression, latency and
+ * database time move the break-even point, so above the usual one it times the first counts and compares.
  */
-export async function shouldDownloadRest(
+export async function planRemainingLoad(
   source: VisitSource,
-  firstPage: VisitSample,
-  { dayCount, pageMs }: { dayCount: number; pageMs: number },
-): Promise<boolean> {
-  const remainingCount = firstPage.totalCount - firstPage.visits.length;
-  if (remainingCount <= 0 || firstPage.totalCount > MAX_DOWNLOADED_VISIT_COUNT) {
-    return false;
-  }
-  // The additional page stands for the round trips that counting takes however few days it has.
-  if (remainingCount <= dayCount * BREAK_EVEN_VISITS_PER_DAY + VISIT_PAGE_SIZE) {
-    return true;
-  }
-  const countStartMs = Date.now();
-  await countVisits(source, firstPage.range);
+  { remainingCount, days, pageMs }: { remainingCount: number; days: string[]; pageMs: number },
+): Promise<LoadPlan> {
   const pageCount = Math.ceil(remainingCount / VISIT_PAGE_SIZE);
-  return isDownloadFaster({ pageCount, dayCount }, { pageMs, countMs: Date.now() - countStartMs });
+  // The additional page stands for the round trips that counting takes however few days it has.
+  const breakEvenCount = days.length * BREAK_EVEN_VISITS_PER_DAY + VISIT_PAGE_SIZE;
+  if (remainingCount <= breakEvenCount && arePagesWithinTimeout(pageCount, 0, pageMs)) {
+    return { shouldDownload: true, totalsByDay: new Map() };
+  }
+
+  const startMs = Date.now();
+  const counts = await Promise.all(
+    days.slice(0, VISIT_REQUEST_CONCURRENCY).map(async day => {
+      const total = await countVisits(source, getLocalDayRange(day));
+      return { day, total, durationMs: Date.now() - startMs };
+    }),
+  );
+  // The others may include opening a connection, which would overstate the cost of counting.
+  const countMs = Math.min(pageMs, ...counts.map(({ durationMs }) => durationMs));
+  return {
+    shouldDownload: isDownloadFaster({ pageCount, dayCount: days.length }, { pageMs, countMs }),
+    totalsByDay: new Map(counts.map(({ day, total }) => [day, total])),
+  };
 }

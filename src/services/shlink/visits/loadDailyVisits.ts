@@ -1,17 +1,12 @@
 import { VISIT_PAGE_SIZE, VISIT_REQUEST_CONCURRENCY } from '../../../constants/statistics';
-import type { DailyVisits, VisitSample } from '../../../types/statistics';
-import {
-  getLatestConsecutiveDays,
-  getVisitDay,
-  groupVisitsByDay,
-  sortByDay,
-  sumDailyVisits,
-} from '../../../utils/dailyVisits';
+import type { DailyVisits, VisitBreakdown, VisitSample } from '../../../types/statistics';
+import { getLatestConsecutiveDays, getVisitDay, sortByDay, sumDailyVisits } from '../../../utils/dailyVisits';
 import { getLocalDay, getLocalDayRange, getRecentRange, listLocalDays } from '../../../utils/localDays';
+import { aggregateRemainingPages, aggregateSample, isAggregateComplete } from './aggregateVisits';
 import { completeDailyVisits, countDailyVisits } from './countDailyVisits';
 import { countVisits, type VisitSource } from './countVisits';
-import { shouldDownloadRest } from './downloadCost';
-import { downloadRemainingVisits, downloadVisitSample, isSampleComplete } from './downloadVisits';
+import { planRemainingLoad } from './downloadCost';
+import { downloadVisitSample } from './downloadVisits';
 
 export interface DailyVisitsRequest {
   dayCount: number;
@@ -19,14 +14,14 @@ export interface DailyVisitsRequest {
   /** Days that had ended when an earlier load counted them, in the current time zone. */
   cachedDays?: DailyVisits[];
   onProgress?: (fraction: number) => void;
-  /** Receives the visits that the load has downloaded, unless the cache made a download unnecessary. */
-  onSample?: (sample: VisitSample) => void;
+  /** Receives the breakdown of the downloaded visits, unless the cache made a download unnecessary. */
+  onBreakdown?: (breakdown: VisitBreakdown) => void;
 }
 
 /** Returns the exact visits on each of the `dayCount` local days that end today, oldest first. */
 export async function loadDailyVisits(
   source: VisitSource,
-  { dayCount, now, cachedDays = [], onProgress = () => undefined, onSample }: DailyVisitsRequest,
+  { dayCount, now, cachedDays = [], onProgress = () => undefined, onBreakdown }: DailyVisitsRequest,
 ): Promise<DailyVisits[]> {
   const today = getLocalDay(now);
   const days = listLocalDays(today, dayCount);
@@ -41,21 +36,38 @@ export async function loadDailyVisits(
   }
 
   const pageStartMs = Date.now();
-  const firstPage = await downloadVisitSample(source, getRecentRange(now, dayCount));
+  const sample = await downloadVisitSample(source, getRecentRange(now, dayCount));
+  const firstPage = aggregateSample(sample, days);
+  // Includes the aggregation, which every further page would cost too.
   const pageMs = Date.now() - pageStartMs;
-  const finishedDays = pendingDays.filter(day => day !== today);
-  const { olderDays, newerDays } = splitAtOldestVisit(finishedDays, firstPage);
-  const shouldDownload = await shouldDownloadRest(source, firstPage, { dayCount: olderDays.length, pageMs });
-  const sample = shouldDownload ? await downloadRemainingVisits(source, firstPage, onProgress) : firstPage;
-  onSample?.(sample);
-  if (isSampleComplete(sample)) {
-    return groupVisitsByDay(sample.visits, days);
+  const { totalCount } = sample;
+  const finishedDays = pendingDays.filter(day => day !== today).reverse();
+  const { olderDays, newerDays } = splitAtOldestVisit(finishedDays, sample);
+
+  const remainingCount = totalCount - sample.visits.length;
+  const { shouldDownload, totalsByDay } = await planRemainingLoad(source, {
+    remainingCount,
+    days: olderDays,
+    pageMs,
+  });
+  const aggregate = shouldDownload ? await aggregateRemainingPages(source, firstPage, onProgress) : firstPage;
+  onBreakdown?.(aggregate.breakdown);
+  if (isAggregateComplete(aggregate)) {
+    return aggregate.days;
   }
 
   // The unseen visits are most likely just before the first page, so the days after it come last.
-  const lowerBounds = groupVisitsByDay(sample.visits, [today, ...olderDays.reverse(), ...newerDays]);
-  const { totalCount } = sample;
-  return completeDailyVisits(source, { now, exactDays: validDays, lowerBounds, totalCount, onProgress });
+  const lowerBounds = [today, ...olderDays, ...newerDays].flatMap(day =>
+    firstPage.days.filter(entry => entry.day === day),
+  );
+  return completeDailyVisits(source, {
+    now,
+    exactDays: validDays,
+    lowerBounds,
+    totalsByDay,
+    totalCount,
+    onProgress,
+  });
 }
 
 /** Visits can be deleted or imported, so cached days are used only if the server still has their sum. */

@@ -2,8 +2,7 @@ import { setUpFakeServer } from '../../../../tests/support/setUpFakeServer';
 import { createServerClient } from '../../../../tests/support/visits';
 import type { VisitBreakdown } from '../../../types/statistics';
 import { getRecentRange } from '../../../utils/localDays';
-import { downloadVisitSample } from './downloadVisits';
-import { createVisitBreakdown, extendVisitBreakdown } from './visitBreakdown';
+import { extendVisitBreakdown, loadVisitBreakdown } from './visitBreakdown';
 
 const LINK = { domain: null, shortCode: 'sale' };
 const now = new Date(2030, 0, 30, 12);
@@ -16,8 +15,8 @@ function addReferredVisits(count: number, host: string) {
   server.addVisits(LINK, { count, referer: `https://${host}/` });
 }
 
-async function loadFirstBreakdown() {
-  return createVisitBreakdown(await downloadVisitSample(createSource(), getRecentRange(now, 30)));
+function loadFirstBreakdown() {
+  return loadVisitBreakdown(createSource(), getRecentRange(now, 30));
 }
 
 beforeEach(() => {

@@ -1,6 +1,6 @@
 import { VISIT_PAGE_SIZE } from '../../../constants/statistics';
 import type { BreakdownDimension, VisitBreakdown, VisitCounts, VisitSample } from '../../../types/statistics';
-import type { Visit } from '../../../types/visits';
+import type { DateRange, Visit } from '../../../types/visits';
 import { classifyVisit } from './classifyVisit';
 import { countVisits, type VisitSource } from './countVisits';
 import { downloadVisitPage, downloadVisitSample } from './downloadVisits';
@@ -8,7 +8,7 @@ import { downloadVisitPage, downloadVisitSample } from './downloadVisits';
 /** About 5 MB. One tap must not start an unbounded download on mobile data. */
 const MAX_VISITS_PER_EXTENSION = 10 * VISIT_PAGE_SIZE;
 
-function addVisits(breakdown: VisitBreakdown, visits: Visit[]): VisitBreakdown {
+export function addVisitsToBreakdown(breakdown: VisitBreakdown, visits: Visit[]): VisitBreakdown {
   const visitClasses = visits.map(classifyVisit);
 
   function addCounts(dimension: BreakdownDimension): VisitCounts {
@@ -33,10 +33,14 @@ function addVisits(breakdown: VisitBreakdown, visits: Visit[]): VisitBreakdown {
 
 export function createVisitBreakdown({ range, visits, totalCount }: VisitSample): VisitBreakdown {
   const counts = { referrer: new Map(), country: new Map(), device: new Map(), browser: new Map() };
-  return addVisits(
+  return addVisitsToBreakdown(
     { range, counts, sampledCount: 0, totalCount, fetchedAt: new Date().toISOString() },
     visits,
   );
+}
+
+export async function loadVisitBreakdown(source: VisitSource, range: DateRange): Promise<VisitBreakdown> {
+  return createVisitBreakdown(await downloadVisitSample(source, range));
 }
 
 /**
@@ -64,9 +68,9 @@ export async function extendVisitBreakdown(
     newVisitCount = totalItemCount - totalCount;
     if (!hasDeletions) {
       const startIndex = newVisitCount + breakdown.sampledCount - pageIndex * VISIT_PAGE_SIZE;
-      breakdown = addVisits(breakdown, items.slice(startIndex));
+      breakdown = addVisitsToBreakdown(breakdown, items.slice(startIndex));
       onPage(breakdown, Math.min((breakdown.sampledCount - initialCount) / (targetCount - initialCount), 1));
     }
   }
-  return hasDeletions ? createVisitBreakdown(await downloadVisitSample(source, range)) : breakdown;
+  return hasDeletions ? loadVisitBreakdown(source, range) : breakdown;
 }
