@@ -1,7 +1,9 @@
 import type { Scene } from '../support/scene';
+import { linkDetailScenes } from './linkDetail';
 import { linkFormScenes } from './linkForm';
 import { linkScenes } from './links';
 import { missingLinkScenes } from './missingLinks';
+import { redirectRuleScenes } from './redirectRules';
 import { serverScenes } from './servers';
 import { shareScenes } from './share';
 import { startupScenes } from './startup';
@@ -16,5 +18,7 @@ export const allScenes: Scene[] = [
   ...missingLinkScenes,
   ...tagScenes,
   ...linkFormScenes,
+  ...linkDetailScenes,
+  ...redirectRuleScenes,
   ...shareScenes,
 ];
