@@ -1,32 +1,21 @@
 import { z } from 'zod/v3';
 
-import { UNKNOWN_CREATION_DATE } from '../../constants/unknownCreationDate';
-import type { ServerDomain, ShortLink } from '../../types/links';
+import type { ServerDomain } from '../../types/links';
 import type { RedirectRule } from '../../types/redirectRules';
 import type { Page } from '../../types/shlinkClient';
-import type { VisitTotals } from '../../types/visits';
-import { parseTagSummary, parseVisit } from './parseBulkRecords';
+import { parseLink, parseTagSummary, parseVisit, parseVisitTotals } from './parseBulkRecords';
 
 export type ResponseSchema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
 
 const countSchema = z.number().int().nonnegative();
-const dateSchema = z.string().refine(value => !Number.isNaN(Date.parse(value)));
-const optionalDateSchema = dateSchema.nullable().catch(null);
-const optionalTextSchema = z
-  .string()
-  .nullable()
-  .catch(null)
-  .transform(text => (text?.trim() ? text : null));
 
-const visitTotalsSchema = z
-  .object({ total: countSchema, bots: countSchema.catch(0) })
-  .transform(({ total, bots }): VisitTotals => ({ total, human: Math.max(total - bots, 0), bot: bots }));
-
-/** After Shlink removes a duplicate from a write's tags, it encodes the rest as an object with index keys. */
-const tagNamesSchema = z
-  .union([z.array(z.unknown()), z.record(z.unknown())])
-  .catch([])
-  .transform(tags => Object.values(tags).filter(tag => typeof tag === 'string'));
+/** Fails if `parseRecord` returns `null`. */
+function createRecordSchema<Item>(parseRecord: (record: unknown) => Item | null): ResponseSchema<Item> {
+  return z
+    .unknown()
+    .transform(parseRecord)
+    .pipe(z.custom<Item>(item => item !== null));
+}
 
 /** An invalid record is skipped, so that it does not hide the rest of its page. */
 function createPageSchema<Item>(parseItem: (record: unknown) => Item | null): ResponseSchema<Page<Item>> {
@@ -43,34 +32,7 @@ function createPageSchema<Item>(parseItem: (record: unknown) => Item | null): Re
     }));
 }
 
-/** Only the three fields that identify a link are required. */
-export const linkSchema = z
-  .object({
-    shortCode: z.string(),
-    domain: z.string().min(1).nullable().default(null),
-    shortUrl: z.string().min(1),
-    longUrl: z.string().catch(''),
-    title: optionalTextSchema,
-    tags: tagNamesSchema,
-    dateCreated: dateSchema.catch(UNKNOWN_CREATION_DATE),
-    forwardQuery: z.boolean().catch(true),
-    crawlable: z.boolean().catch(false),
-    meta: z
-      .object({
-        validSince: optionalDateSchema,
-        validUntil: optionalDateSchema,
-        maxVisits: z.number().nullable().catch(null),
-      })
-      .catch({ validSince: null, validUntil: null, maxVisits: null }),
-    visitsSummary: visitTotalsSchema.catch({ total: 0, human: 0, bot: 0 }),
-  })
-  .transform(({ meta, visitsSummary, ...fields }): ShortLink => ({
-    ...fields,
-    ...meta,
-    totalVisits: visitsSummary.total,
-    humanVisits: visitsSummary.human,
-    botVisits: visitsSummary.bot,
-  }));
+export const linkSchema = createRecordSchema(parseLink);
 
 const domainSchema = z
   .object({ domain: z.string(), isDefault: z.boolean() })
@@ -92,7 +54,7 @@ const redirectRuleSchema = z.object({
 export const healthResponseSchema = z.object({ status: z.enum(['pass', 'fail']), version: z.string() });
 
 export const linkPageResponseSchema = z
-  .object({ shortUrls: createPageSchema(record => linkSchema.safeParse(record).data ?? null) })
+  .object({ shortUrls: createPageSchema(parseLink) })
   .transform(body => body.shortUrls);
 
 export const visitPageResponseSchema = z
@@ -108,7 +70,7 @@ export const domainsResponseSchema = z
   .transform(body => body.domains.data);
 
 export const visitTotalsResponseSchema = z
-  .object({ visits: z.object({ nonOrphanVisits: visitTotalsSchema }) })
+  .object({ visits: z.object({ nonOrphanVisits: createRecordSchema(parseVisitTotals) }) })
   .transform(body => body.visits.nonOrphanVisits);
 
 export const redirectRulesResponseSchema = z
