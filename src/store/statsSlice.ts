@@ -3,11 +3,12 @@ import { z } from 'zod/v3';
 
 import { MAX_CACHED_SERIES_COUNT } from '../constants/statistics';
 import type { ShortLink } from '../types/links';
-import type { TopLink, VisitSeries } from '../types/statistics';
+import type { DailyVisits, TopLink, VisitSeries } from '../types/statistics';
 import type { VisitTotals } from '../types/visits';
 import { getLinkKey } from '../utils/getLinkKey';
 import { getScopeKey } from '../utils/visitSeries';
 import { linkRemoved, linkSaved, linksReceived } from './linksSlice';
+import { isDailyVisitsArray } from './persistence/storedRecordGuards';
 import { activeServerChanged } from './serversSlice';
 
 export interface Fetched<Value> {
@@ -38,7 +39,7 @@ const topLinkSchema = linkIdentifierSchema.extend({
 const visitSeriesSchema = z.object({
   scope: linkIdentifierSchema.nullable(),
   timeZone: z.string(),
-  days: z.array(z.object({ day: z.string().date(), human: countSchema, bot: countSchema })),
+  days: z.custom<DailyVisits[]>(isDailyVisitsArray),
   previousTotal: countSchema.nullable(),
   fetchedAt: timestampSchema,
 });

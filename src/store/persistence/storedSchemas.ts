@@ -3,6 +3,7 @@ import { z } from 'zod/v3';
 import type { ShortLink } from '../../types/links';
 import type { Settings } from '../../types/settings';
 import type { ServersState } from '../serversSlice';
+import { isLinkRecord } from './storedRecordGuards';
 
 /** A change to any stored shape needs a higher version and a migration. */
 export const STORAGE_FORMAT_VERSION = 1;
@@ -35,26 +36,8 @@ export const storedSettingsSchema: z.ZodType<Settings> = z.object({
   lastClipboardOffered: z.string().nullable(),
 });
 
-const storedLinkSchema: z.ZodType<ShortLink> = z.object({
-  domain: z.string().nullable(),
-  shortCode: z.string(),
-  shortUrl: z.string(),
-  longUrl: z.string(),
-  title: z.string().nullable(),
-  tags: z.array(z.string()),
-  dateCreated: z.string(),
-  validSince: z.string().nullable(),
-  validUntil: z.string().nullable(),
-  maxVisits: z.number().nullable(),
-  forwardQuery: z.boolean(),
-  crawlable: z.boolean(),
-  totalVisits: z.number(),
-  humanVisits: z.number(),
-  botVisits: z.number(),
-});
-
 export const storedLinksSchema = z.object({
   serverId: z.string().nullable(),
-  entities: z.record(storedLinkSchema),
+  entities: z.custom<Record<string, ShortLink>>(isLinkRecord),
   lastSyncedAt: z.string().nullable(),
 });
