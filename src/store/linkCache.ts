@@ -1,14 +1,22 @@
+import { original } from '@reduxjs/toolkit';
+
 import type { ShortLink } from '../types/links';
 import { findOldestLink } from '../utils/findOldestLink';
 import { getLinkKey } from '../utils/getLinkKey';
 import { compareLinks, matchesQuery } from '../utils/linkQuery';
 import type { CompletedScan, LinksState } from './linksSlice';
 
+/** The links before the current action. Reading them through `state` would create a proxy for each. */
+export function getOriginalEntities(state: LinksState): Readonly<Record<string, ShortLink>> {
+  return original(state.entities) ?? state.entities;
+}
+
 /** An unchanged link keeps its object, so its row does not render again and storage is not rewritten. */
 export function storeLinks(state: LinksState, links: ShortLink[]): void {
+  const storedLinks = getOriginalEntities(state);
   for (const link of links) {
     const key = getLinkKey(link);
-    const storedLink = state.entities[key];
+    const storedLink = storedLinks[key];
     if (!storedLink || !areLinksEqual(storedLink, link)) {
       state.entities[key] = link;
     }
@@ -32,7 +40,7 @@ export function removeLinksDeletedElsewhere(state: LinksState, scan: CompletedSc
   const existingKeys = new Set([...scan.links.map(getLinkKey), ...(scan.concurrentKeys ?? [])]);
   const isComplete = scan.endOffset >= scan.totalRowCount;
   const oldestLink = findOldestLink(scan.links);
-  const deletedKeys = Object.entries(state.entities)
+  const deletedKeys = Object.entries(getOriginalEntities(state))
     .filter(([key]) => !existingKeys.has(key))
     .filter(([, link]) => isComplete || (oldestLink && compareLinks(link, oldestLink, 'newest') < 0))
     .map(([key]) => key);
@@ -41,7 +49,7 @@ export function removeLinksDeletedElsewhere(state: LinksState, scan: CompletedSc
 
 /** Adds a saved link to the loaded rows or removes it from them, as the current query requires. */
 export function updateListMembership(state: LinksState, link: ShortLink, nowMs: number): void {
-  const { list, query, entities } = state;
+  const { list, query } = state;
   if (!list) {
     return;
   }
@@ -53,6 +61,7 @@ export function updateListMembership(state: LinksState, link: ShortLink, nowMs: 
   if (list.keys.includes(linkKey)) {
     return;
   }
+  const entities = getOriginalEntities(state);
   const index = list.keys.findIndex(
     key => entities[key] && compareLinks(link, entities[key], query.sort) <= 0,
   );

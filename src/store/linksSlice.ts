@@ -6,6 +6,7 @@ import type { LinkIdentifier, LinkQuery, ShortLink } from '../types/links';
 import { getLinkKey } from '../utils/getLinkKey';
 import { isQueryFiltered } from '../utils/linkQuery';
 import {
+  getOriginalEntities,
   isListBehindViewport,
   removeLinks,
   removeLinksDeletedElsewhere,
@@ -116,9 +117,9 @@ const linksSlice = createSlice({
     tagReplaced(state, { payload }: PayloadAction<{ oldName: string; newName: string | null }>) {
       const replaceTag = (tags: string[]): string[] =>
         tags.flatMap(tag => (tag === payload.oldName ? (payload.newName ?? []) : tag));
-      for (const link of Object.values(state.entities)) {
+      for (const [key, link] of Object.entries(getOriginalEntities(state))) {
         if (link.tags.includes(payload.oldName)) {
-          link.tags = replaceTag(link.tags);
+          state.entities[key] = { ...link, tags: replaceTag(link.tags) };
         }
       }
       if (state.query.tags.includes(payload.oldName)) {

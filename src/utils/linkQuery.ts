@@ -33,18 +33,27 @@ export function matchesQuery(link: ShortLink, query: LinkQuery, nowMs: number): 
 }
 
 export function compareLinks(first: ShortLink, second: ShortLink, sort: LinkSort): number {
-  switch (sort) {
-    case 'newest':
-      return Date.parse(second.dateCreated) - Date.parse(first.dateCreated);
-    case 'mostVisited':
-      return second.totalVisits - first.totalVisits;
-    case 'alphabetical':
-      return compareText(first.shortCode.toLowerCase(), second.shortCode.toLowerCase());
-  }
+  return compareSortKeys(getSortKey(first, sort), getSortKey(second, sort));
 }
 
+/** Computes each link's sort key once, not in every comparison. */
 export function sortLinks(links: ShortLink[], sort: LinkSort): ShortLink[] {
-  return [...links].sort((first, second) => compareLinks(first, second, sort));
+  return links
+    .map(link => ({ link, sortKey: getSortKey(link, sort) }))
+    .sort((first, second) => compareSortKeys(first.sortKey, second.sortKey))
+    .map(({ link }) => link);
+}
+
+/** The link with the lower key is listed first. */
+function getSortKey(link: ShortLink, sort: LinkSort): number | string {
+  switch (sort) {
+    case 'newest':
+      return -Date.parse(link.dateCreated);
+    case 'mostVisited':
+      return -link.totalVisits;
+    case 'alphabetical':
+      return link.shortCode.toLowerCase();
+  }
 }
 
 function matchesTags(link: ShortLink, { tags, tagsMode }: LinkQuery): boolean {
@@ -56,7 +65,7 @@ function matchesDomain(link: ShortLink, domain: ServerDomain | null): boolean {
   return domain === null || link.domain === (domain.isDefault ? null : domain.authority);
 }
 
-function compareText(first: string, second: string): number {
+function compareSortKeys(first: number | string, second: number | string): number {
   if (first === second) {
     return 0;
   }
