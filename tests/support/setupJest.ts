@@ -1,9 +1,13 @@
+import { setMaxListeners } from 'node:events';
 import { format } from 'node:util';
 
 import { configure } from '@testing-library/react-native';
 
 // Generous, because a screen waits for real HTTP responses and the machine may be loaded.
 configure({ asyncUtilTimeout: 20_000 });
+
+// Each pending request listens to the connection's abort signal, and Node warns above 10 listeners.
+setMaxListeners(100);
 
 let consoleOutput: string[] = [];
 

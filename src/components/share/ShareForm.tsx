@@ -27,6 +27,12 @@ export function ShareForm({ longUrl, form }: ShareFormProps): React.JSX.Element 
 
   return (
     <>
+      {/* First, so that it is visible when the sheet has to scroll. */}
+      {form.requestError && (
+        <View style={styles.error}>
+          <InlineError message={getShareErrorMessage(t, form.requestError)} />
+        </View>
+      )}
       <View accessible style={styles.destination}>
         <Monogram text={siteName} />
         <View style={styles.destinationText}>
@@ -44,11 +50,6 @@ export function ShareForm({ longUrl, form }: ShareFormProps): React.JSX.Element 
         onChange={form.changeTags}
         error={form.tagsError ? t(`linkForm.errors.tags.${form.tagsError}`) : undefined}
       />
-      {form.requestError && (
-        <View style={styles.error}>
-          <InlineError message={getShareErrorMessage(t, form.requestError)} />
-        </View>
-      )}
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useId, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useAppDispatch } from '../../hooks/useAppStore';
@@ -20,6 +20,7 @@ export interface ShareFormState {
 
 export function useShareForm(): ShareFormState {
   const dispatch = useAppDispatch();
+  const formId = useId();
   const [tagEntry, setTagEntry] = useState<TagEntry>({ tags: [], text: '' });
   const [tagsError, setTagsError] = useState<TagsErrorCode | null>(null);
   const [isBusy, setIsBusy] = useState(false);
@@ -45,7 +46,7 @@ export function useShareForm(): ShareFormState {
     Keyboard.dismiss();
     setResult(null);
     setIsBusy(true);
-    const createResult = await dispatch(createLink({ longUrl, tags: tags.value }));
+    const createResult = await dispatch(createLink({ longUrl, tags: tags.value }, formId));
     isLockedRef.current = createResult.ok;
     setResult(createResult);
     setIsBusy(false);

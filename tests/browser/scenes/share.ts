@@ -43,6 +43,41 @@ export const shareScenes: Scene[] = [
     },
   },
   {
+    name: 'share-landscape',
+    prepare: async ({ page, app }) => {
+      await app.launchConnected({ sharedText });
+      const { width, height } = page.viewportSize();
+      await page.setViewportSize({ width: height, height: width });
+      await expect(page.getByRole('button', { name: 'Shorten' })).toBeVisible();
+    },
+  },
+  {
+    name: 'share-crash',
+    prepare: async ({ page, app }) => {
+      await app.launchConnected({ sharedText });
+      await page.evaluate(() => {
+        // React logs every error that a boundary catches.
+        console.error = () => undefined;
+        window.deviceServices.haptics.playLightImpact = () => {
+          throw new Error('playLightImpact failed');
+        };
+      });
+      await page.getByRole('button', { name: 'Shorten' }).tap();
+      await expect(page.getByRole('button', { name: 'Restart' })).toBeVisible();
+    },
+  },
+  {
+    name: 'share-servers-damaged',
+    prepare: async ({ page, app }) => {
+      await app.launch();
+      await page.evaluate(() =>
+        window.deviceServices.keyValueStorage.setItem('persist:servers', '{"profiles":'),
+      );
+      await app.launch({ sharedText });
+      await expect(page.getByText('Open the app to start over')).toBeVisible();
+    },
+  },
+  {
     name: 'share-busy',
     prepare: async context => {
       context.server.holdRequests(CREATE_REQUEST);
