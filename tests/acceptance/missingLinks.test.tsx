@@ -211,7 +211,7 @@ describe('a missing link', () => {
     server.addLink({ shortCode: 'rsvp', title: 'Meetup', validUntil: getDaysAgo(3) });
     pressRow('s.example.com/rsvp');
 
-    fireEvent.press(await screen.findByText('Open link'));
+    fireEvent.press(await screen.findByText('Show link details'));
 
     expect(await screen.findByText('Save image')).toBeOnTheScreen();
     expect(screen.getByText('Meetup')).toBeOnTheScreen();

@@ -42,7 +42,7 @@ export const missingLinkScenes: Scene[] = [
   },
   { name: 'missing-links-list', prepare: openSampleList },
   { name: 'missing-links-create', prepare: context => openSheet(context, /spring-sael/, 'Create this link') },
-  { name: 'missing-links-disabled', prepare: context => openSheet(context, /rsvp/, 'Open link') },
+  { name: 'missing-links-disabled', prepare: context => openSheet(context, /rsvp/, 'Show link details') },
   {
     name: 'missing-links-invalid-slug',
     prepare: async context => {
