@@ -53,7 +53,7 @@ test('saves a code of at least 1,200 pixels with a quiet zone of four modules', 
   const savedView = await page.evaluateHandle(() => {
     // A screenshot covers only the viewport, and the captured view is outside it.
     const view = window.deviceServices.photoLibrary.savedImages[0] as unknown as HTMLElement;
-    Object.assign(view.style, { left: '0', zIndex: '1' });
+    Object.assign(view.style, { top: '0', left: '0', zIndex: '1' });
     return view;
   });
 

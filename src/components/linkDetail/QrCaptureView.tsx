@@ -17,7 +17,7 @@ export function QrCaptureView({ symbol, ref }: QrCaptureViewProps): React.JSX.El
       ref={ref}
       aria-hidden
       collapsable={false}
-      style={[styles.view, { left: -size, width: size, height: size }]}
+      style={[styles.view, { top: -size, left: -size, width: size, height: size }]}
     >
       <QrCodeImage symbol={symbol} size={size} />
     </View>
@@ -25,5 +25,5 @@ export function QrCaptureView({ symbol, ref }: QrCaptureViewProps): React.JSX.El
 }
 
 const styles = StyleSheet.create({
-  view: { position: 'absolute', top: 0, backgroundColor: 'white', pointerEvents: 'none' },
+  view: { position: 'absolute', backgroundColor: 'white', pointerEvents: 'none' },
 });

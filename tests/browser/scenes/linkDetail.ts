@@ -23,7 +23,9 @@ async function openStressLink(context: SceneContext) {
 }
 
 function scrollToHeading(page: Page, name: string) {
-  return page.getByRole('heading', { name }).evaluate(heading => heading.scrollIntoView());
+  return page
+    .getByRole('heading', { name })
+    .evaluate(heading => heading.parentElement.parentElement.scrollIntoView());
 }
 
 export const linkDetailScenes: Scene[] = [
