@@ -3,7 +3,7 @@ import { waitFor } from '@testing-library/react-native';
 import { setClock } from '../../tests/support/clock';
 import { createConnectedStore } from '../../tests/support/createTestStore';
 import { setUpFakeServer } from '../../tests/support/setUpFakeServer';
-import { loadLinkList, loadNextLinkPage, syncLinkCache } from './linkReadThunks';
+import { loadLink, loadLinkList, loadNextLinkPage, syncLinkCache } from './linkReadThunks';
 import { selectHasMoreLinks, selectLink, selectVisibleLinks } from './linkSelectors';
 import { queryChanged } from './linksSlice';
 import { createLink, deleteLink } from './linkWriteThunks';
@@ -81,6 +81,38 @@ describe('paging', () => {
     expect(getVisibleCodes(store)).toEqual(getNewestServerCodes(20));
   });
 
+  it('skips no link when a deletion and a create here leave the total unchanged', async () => {
+    server.addLinks(30, index => ({ shortCode: `link-${index + 10}` }));
+    const store = await loadFirstPage({ sort: 'alphabetical' });
+    await store.dispatch(deleteLink(selectVisibleLinks(store.getState())[0]));
+    await store.dispatch(createLink({ longUrl: 'https://example.com/new', customSlug: 'zebra' }));
+
+    await store.dispatch(loadNextLinkPage(signal));
+
+    expect(getVisibleCodes(store)).toHaveLength(30);
+  });
+
+  it.each([
+    ['grows', () => server.addDomain('b.test'), '5.1.9'],
+    ['shrinks', () => server.configure({ version: '5.1.9' }), '4.2.0'],
+  ])(
+    'skips and repeats no link when the page size of a search %s',
+    async (_change, changeServer, version) => {
+      server.configure({ version });
+      server.addLinks(270, () => ({ longUrl: 'https://shop.example.org/' }));
+      const store = await loadFirstPage({ searchTerm: 'example' });
+      const firstPageLength = getVisibleCodes(store).length;
+      changeServer();
+      await store.dispatch(refreshServerDetails(signal));
+
+      await store.dispatch(loadNextLinkPage(signal));
+
+      const visibleCodes = getVisibleCodes(store);
+      expect(visibleCodes.length).toBeGreaterThan(firstPageLength);
+      expect(visibleCodes).toEqual(getNewestServerCodes(visibleCodes.length));
+    },
+  );
+
   it('keeps every loaded page on a refresh', async () => {
     server.addLinks(60);
     const store = await loadFirstPage();
@@ -121,6 +153,35 @@ describe('late responses', () => {
     await load;
 
     expect(getVisibleCodes(store)).toEqual(['link-1']);
+  });
+
+  it('does not evict a link that was created elsewhere and opened while the list was loading', async () => {
+    const link = { domain: null, shortCode: 'new' };
+    const { store } = await createConnectedStore(server);
+    const releaseResponse = server.holdRequests(LIST_REQUEST);
+    const load = store.dispatch(loadLinkList(signal));
+    await waitFor(() => expect(server.requests).toHaveLength(1));
+    server.addLink(link);
+    await store.dispatch(loadLink(link, signal));
+
+    releaseResponse();
+    await load;
+
+    expect(selectLink(store.getState(), link)).toBeDefined();
+  });
+
+  it('does not remove a link that was created while a 404 for its code was in transit', async () => {
+    const link = { domain: null, shortCode: 'new' };
+    const { store } = await createConnectedStore(server);
+    const releaseResponse = server.holdRequests({ method: 'GET' });
+    const load = store.dispatch(loadLink(link, signal));
+    await waitFor(() => expect(server.requests).toHaveLength(1));
+    await store.dispatch(createLink({ longUrl: 'https://example.com/new', customSlug: 'new' }));
+
+    releaseResponse();
+    await load;
+
+    expect(selectLink(store.getState(), link)).toBeDefined();
   });
 });
 

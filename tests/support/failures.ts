@@ -68,6 +68,7 @@ export const INCONCLUSIVE_FAILURES = FAILURES.filter(
 /**
  * Fails the requests that match `request` (`{}` for all) until `server.clearFailures()`, and runs `action`.
  * Without a response, it then expires the timeouts of the unanswered requests and of no others.
+ * It resolves to a function that does the same for the requests that follow from those.
  */
 export async function runWithFailure(
   server: FakeShlinkServer,
@@ -78,20 +79,27 @@ export async function runWithFailure(
   server.failRequests({ ...request, ...response });
   if (response.mode !== 'noResponse') {
     await action();
-    return;
+    return async () => {};
   }
   const listPendingTimeouts = trackRequestTimeouts();
   const earlierRequests = new Set(server.requests);
+
+  async function expireUnansweredRequests() {
+    const expiringTimeouts = await waitFor(() => {
+      const unansweredRequests = server.requests.filter(
+        entry => entry.status === null && !entry.aborted && !earlierRequests.has(entry),
+      );
+      expect(unansweredRequests).not.toEqual([]);
+      expect(listPendingTimeouts()).toHaveLength(unansweredRequests.length);
+      unansweredRequests.forEach(entry => earlierRequests.add(entry));
+      return listPendingTimeouts();
+    });
+    await act(async () => expiringTimeouts.forEach(expireTimeout => expireTimeout()));
+  }
+
   await action();
-  const expiringTimeouts = await waitFor(() => {
-    const unansweredRequests = server.requests.filter(
-      entry => entry.status === null && !entry.aborted && !earlierRequests.has(entry),
-    );
-    expect(unansweredRequests).not.toEqual([]);
-    expect(listPendingTimeouts()).toHaveLength(unansweredRequests.length);
-    return listPendingTimeouts();
-  });
-  await act(async () => expiringTimeouts.forEach(expireTimeout => expireTimeout()));
+  await expireUnansweredRequests();
+  return expireUnansweredRequests;
 }
 
 /** Waits until no spinner, skeleton or busy button is on the screen. */
