@@ -3,9 +3,10 @@ import { AccessibilityInfo } from 'react-native';
 
 import { selectLink } from '../../src/store/linkSelectors';
 import { selectActiveServer } from '../../src/store/serversSlice';
+import { createConnectedStore } from '../support/createTestStore';
 import { listWriteRequests, openLinkDetail, pressText, refreshDetail } from '../support/linkDetail';
 import { renderLinkList, waitForListedCodes } from '../support/linkList';
-import { answerDialog, renderConnectedApp } from '../support/renderApp';
+import { answerDialog, renderApp, renderConnectedApp } from '../support/renderApp';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 import { listVisitRequests } from '../support/visits';
 
@@ -44,8 +45,9 @@ describe('loading', () => {
 
   it('shows a skeleton until an uncached link arrives', async () => {
     server.addLink(SALE);
+    const app = await createConnectedStore(server, { initialUrl: 'app://links/sale' });
     const releaseRequests = server.holdRequests({ path: /^\/short-urls/ });
-    await renderConnectedApp(server, { initialUrl: 'app://links/sale' });
+    await renderApp(app);
     expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 
     releaseRequests();
