@@ -30,10 +30,14 @@ describe('isDailyVisitsArray', () => {
     expect(isDailyVisitsArray([dailyVisits])).toBe(true);
   });
 
-  it.each([{ day: '2030-13-01' }, { day: '2030' }, { human: -1 }, { human: 1.5 }, { bot: '0' }])(
-    'rejects a day with %j',
-    fields => {
-      expect(isDailyVisitsArray([{ ...dailyVisits, ...fields }])).toBe(false);
-    },
-  );
+  it.each([
+    { day: '2030-13-01' },
+    { day: '2030-02-31' },
+    { day: '2030' },
+    { human: -1 },
+    { human: 1.5 },
+    { bot: '0' },
+  ])('rejects a day with %j', fields => {
+    expect(isDailyVisitsArray([{ ...dailyVisits, ...fields }])).toBe(false);
+  });
 });

@@ -5,8 +5,6 @@ import type { DailyVisits } from '../../types/statistics';
 
 type ValueCheck = (value: unknown) => boolean;
 
-const DAY_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
-
 const isString: ValueCheck = value => typeof value === 'string';
 const isStringOrNull: ValueCheck = value => value === null || typeof value === 'string';
 const isBoolean: ValueCheck = value => typeof value === 'boolean';
@@ -14,6 +12,12 @@ const isCount: ValueCheck = value => Number.isInteger(value) && Number(value) >=
 
 function isObject(value: unknown): value is Record<string, unknown> {
   return typeof value === 'object' && value !== null;
+}
+
+/** `Date.parse` alone accepts other formats, and turns February 31 into a day in March. */
+function isCalendarDay(value: unknown): boolean {
+  const timeMs = typeof value === 'string' ? Date.parse(value) : NaN;
+  return !Number.isNaN(timeMs) && new Date(timeMs).toISOString().slice(0, 'yyyy-MM-dd'.length) === value;
 }
 
 /** `fieldChecks` must name every field of `Shape`, so a new field cannot be left unchecked. */
@@ -41,7 +45,7 @@ const isLink = createObjectCheck<ShortLink>({
 });
 
 const isDailyVisits = createObjectCheck<DailyVisits>({
-  day: value => typeof value === 'string' && DAY_PATTERN.test(value) && !Number.isNaN(Date.parse(value)),
+  day: isCalendarDay,
   human: isCount,
   bot: isCount,
 });
