@@ -2,11 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import {
-  hasServerFeature,
-  REDIRECT_CONDITION_TYPES,
-  type RedirectConditionType,
-} from '../../utils/serverFeatures';
+import { isKnownConditionType } from '../../utils/redirectConditions';
+import { hasServerFeature, type RedirectConditionType } from '../../utils/serverFeatures';
 import { GroupRow } from '../ui/GroupRow';
 import type { IconName } from '../ui/Icon';
 import { RowGroup } from '../ui/RowGroup';
@@ -25,6 +22,8 @@ const TYPE_ICONS: Record<RedirectConditionType, IconName> = {
   'before-date': 'hourglass-outline',
   'after-date': 'calendar-outline',
 };
+
+const ORDERED_TYPES = Object.keys(TYPE_ICONS).filter(isKnownConditionType);
 
 interface AddConditionButtonProps {
   serverVersion: string;
@@ -53,7 +52,7 @@ export function AddConditionButton({ serverVersion, onAdd }: AddConditionButtonP
       </RowGroup>
       <Sheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
         <RowGroup>
-          {REDIRECT_CONDITION_TYPES.filter(type => hasServerFeature(serverVersion, type)).map(type => (
+          {ORDERED_TYPES.filter(type => hasServerFeature(serverVersion, type)).map(type => (
             <GroupRow
               key={type}
               icon={TYPE_ICONS[type]}

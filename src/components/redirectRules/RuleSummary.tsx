@@ -31,5 +31,5 @@ export function RuleSummary({ descriptions, longUrl }: RuleSummaryProps): React.
 const styles = StyleSheet.create({
   container: { flex: 1, gap: spacingScale.xs },
   destination: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  url: { flex: 1 },
+  url: { flexShrink: 1 },
 });
