@@ -45,6 +45,7 @@ svg text,
 /* On a phone, text shrinks only if its style says so. :where() lets that style take precedence. */
 :where(div[dir], h1[dir]) {
   flex-shrink: 0;
+  min-width: 0;
   max-width: 100%;
 }
 
