@@ -1,4 +1,8 @@
-import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
+import {
+  getFocusedRouteNameFromRoute,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -56,8 +60,21 @@ export function AppNavigator(): React.JSX.Element {
         ) : (
           // A new key removes every screen of the previous server from the stack.
           <Stack.Group navigationKey={serverId}>
-            <Stack.Screen name="MainTabs" component={MainTabs} options={{ headerShown: false }} />
-            <Stack.Screen name="LinkDetail" component={LinkDetailScreen} options={{ title: '' }} />
+            <Stack.Screen
+              name="MainTabs"
+              component={MainTabs}
+              options={({ route }) => ({
+                headerShown: false,
+                // iOS names the next screen's back button after this title, or else after the route.
+                title: t(getTabTitleKey(getFocusedRouteNameFromRoute(route))),
+              })}
+            />
+            <Stack.Screen
+              name="LinkDetail"
+              component={LinkDetailScreen}
+              // From iOS 26 a swipe anywhere goes back by default, which includes scrubbing the chart.
+              options={{ title: '', fullScreenGestureEnabled: false }}
+            />
             <Stack.Screen
               name="RedirectRules"
               component={RedirectRulesScreen}
@@ -108,4 +125,15 @@ export function AppNavigator(): React.JSX.Element {
       </Stack.Navigator>
     </NavigationContainer>
   );
+}
+
+function getTabTitleKey(routeName: string | undefined): `app.tabs.${'links' | 'stats' | 'settings'}` {
+  switch (routeName) {
+    case 'Stats':
+      return 'stats.title';
+    case 'Settings':
+      return 'settings.title';
+    default:
+      return 'links.title';
+  }
 }

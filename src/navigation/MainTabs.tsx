@@ -18,6 +18,8 @@ export function MainTabs(): React.JSX.Element {
     <Tabs.Navigator
       screenOptions={{
         headerShown: false,
+        // The bar has a fixed height, which would cut an enlarged label.
+        tabBarAllowFontScaling: false,
         tabBarInactiveTintColor: palette.textMuted,
         tabBarLabelStyle: { fontSize: 11, fontWeight: '600' },
       }}
@@ -25,17 +27,17 @@ export function MainTabs(): React.JSX.Element {
       <Tabs.Screen
         name="Links"
         component={LinksScreen}
-        options={createTabOptions(t('app.tabs.links'), 'link-outline', 'link')}
+        options={createTabOptions(t('links.title'), 'link-outline', 'link')}
       />
       <Tabs.Screen
         name="Stats"
         component={StatsScreen}
-        options={createTabOptions(t('app.tabs.stats'), 'stats-chart-outline', 'stats-chart')}
+        options={createTabOptions(t('stats.title'), 'stats-chart-outline', 'stats-chart')}
       />
       <Tabs.Screen
         name="Settings"
         component={SettingsScreen}
-        options={createTabOptions(t('app.tabs.settings'), 'settings-outline', 'settings')}
+        options={createTabOptions(t('settings.title'), 'settings-outline', 'settings')}
       />
     </Tabs.Navigator>
   );
@@ -44,6 +46,8 @@ export function MainTabs(): React.JSX.Element {
 function createTabOptions(title: string, icon: IconName, selectedIcon: IconName): BottomTabNavigationOptions {
   return {
     title,
+    // The default label on iOS appends "tab, 1 of 3" in English, whatever the language.
+    tabBarAccessibilityLabel: title,
     tabBarIcon: ({ focused }) => (
       <Icon name={focused ? selectedIcon : icon} size={24} color={focused ? 'accent' : 'textMuted'} />
     ),

@@ -13,6 +13,7 @@ import { isShortCodeAddressable } from '../services/shlink/requestUrl';
 import { loadLink } from '../store/linkReadThunks';
 import { selectLink } from '../store/linkSelectors';
 import { selectIsOffline } from '../store/serversSlice';
+import { metrics } from '../styles/metrics';
 import type { ShortLink } from '../types/links';
 import type { RootScreenProps } from '../types/navigation';
 
@@ -39,6 +40,7 @@ export function LinkDetailScreen({ navigation, route }: RootScreenProps<'LinkDet
         link && (
           <TextButton
             label={t('common.edit')}
+            maxFontSizeMultiplier={metrics.headerMaxFontScale}
             isDisabled={!isWritable || isDeleting}
             onPress={() =>
               navigation.navigate('EditLink', { domain: link.domain, shortCode: link.shortCode })

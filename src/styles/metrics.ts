@@ -10,6 +10,8 @@ export const metrics = {
   floatingButtonSize: 56,
   monogramSize: 42,
   hairline: StyleSheet.hairlineWidth,
+  /** The native header has a fixed height, and its buttons share one line with the title. */
+  headerMaxFontScale: 1.3,
   pressedOpacity: 0.6,
   disabledOpacity: 0.45,
 } as const;

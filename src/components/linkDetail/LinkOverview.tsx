@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useCopyLink } from '../../hooks/useCopyLink';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLinkState } from '../../hooks/useLinkState';
 import { spacingScale } from '../../styles/spacingScale';
 import type { ShortLink } from '../../types/links';
@@ -13,9 +14,9 @@ import { ShortUrlText } from '../links/ShortUrlText';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { Button } from '../ui/Button';
+import { ButtonRow, buttonRowStyles } from '../ui/ButtonRow';
 import { PressableOpacity } from '../ui/PressableOpacity';
 import { Section } from '../ui/Section';
-import { ButtonRow, buttonRowStyles } from './ButtonRow';
 import { FramedQrCode } from './FramedQrCode';
 import { QrCodeSheet } from './QrCodeSheet';
 import type { LinkSharing } from './useLinkSharing';
@@ -31,6 +32,7 @@ interface LinkOverviewProps {
 
 export function LinkOverview({ link, symbol, sharing }: LinkOverviewProps): React.JSX.Element {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const copyLink = useCopyLink();
   const state = useLinkState(link);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -38,7 +40,7 @@ export function LinkOverview({ link, symbol, sharing }: LinkOverviewProps): Reac
   return (
     <Section hasSeparator={false}>
       <View style={styles.header}>
-        <View style={styles.texts}>
+        <View style={[styles.texts, isLargeText && styles.fullLine]}>
           <View style={styles.badge}>
             {state === 'active' ? (
               <Badge tone="success" icon="checkmark-circle" label={t('linkDetail.active')} />
@@ -105,10 +107,12 @@ export function LinkOverview({ link, symbol, sharing }: LinkOverviewProps): Reac
 const styles = StyleSheet.create({
   header: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'flex-start',
     gap: spacingScale.md,
     marginBottom: spacingScale.xs,
   },
-  texts: { flex: 1, gap: 6 },
+  texts: { flexGrow: 1, flexBasis: 0, minWidth: 0, gap: 6 },
+  fullLine: { flexBasis: '100%' },
   badge: { flexDirection: 'row' },
 });

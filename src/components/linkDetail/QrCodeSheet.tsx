@@ -6,8 +6,8 @@ import type { QrSymbol } from '../../utils/createQrSymbol';
 import { stripUrlScheme } from '../../utils/urlDisplay';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { ButtonRow, buttonRowStyles } from '../ui/ButtonRow';
 import { Sheet } from '../ui/Sheet';
-import { ButtonRow, buttonRowStyles } from './ButtonRow';
 import { FramedQrCode } from './FramedQrCode';
 import type { LinkSharing } from './useLinkSharing';
 

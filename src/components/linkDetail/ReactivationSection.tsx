@@ -13,8 +13,8 @@ import { isLinkAtLimit } from '../../utils/getLinkState';
 import { EXTENSION_DAY_COUNT, getExtendedExpiry, getRaisedLimit } from '../../utils/linkReactivation';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { ButtonRow, buttonRowStyles } from '../ui/ButtonRow';
 import { Section } from '../ui/Section';
-import { ButtonRow, buttonRowStyles } from './ButtonRow';
 
 type ActionName = 'extend' | 'raiseLimit' | 'removeLimit';
 

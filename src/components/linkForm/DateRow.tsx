@@ -7,10 +7,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useAppearance } from '../../contexts/AppearanceContext';
-import { useDeviceServices } from '../../contexts/DeviceServicesContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatApiDate } from '../../utils/formatApiDate';
+import { DatePickerDialog } from '../ui/DatePickerDialog';
 import { GroupRow } from '../ui/GroupRow';
 import { ClearableRow } from './ClearableRow';
 import type { LinkFormControl } from './useLinkForm';
@@ -36,9 +35,7 @@ function getPickerDates(name: DateRowProps['name'], value: string | null, now: D
 }
 
 export function DateRow({ control, name }: DateRowProps): React.JSX.Element {
-  const { t, i18n } = useTranslation();
-  const { colorScheme } = useAppearance();
-  const { DateTimePicker } = useDeviceServices();
+  const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const { field, fieldState } = useController({
     control,
@@ -75,14 +72,9 @@ export function DateRow({ control, name }: DateRowProps): React.JSX.Element {
         onPress={openPicker}
       />
       {pickerDates && (
-        <DateTimePicker
+        <DatePickerDialog
           {...pickerDates}
-          isOpen
           title={label}
-          confirmLabel={t('common.done')}
-          cancelLabel={t('common.cancel')}
-          languageTag={i18n.language}
-          colorScheme={colorScheme}
           onConfirm={confirmDate}
           onCancel={() => setPickerDates(null)}
         />

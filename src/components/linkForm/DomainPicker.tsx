@@ -1,17 +1,15 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { selectActiveServer } from '../../store/serversSlice';
 import { metrics } from '../../styles/metrics';
 import { spacingScale } from '../../styles/spacingScale';
-import type { ServerDomain } from '../../types/links';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { OptionSheet } from '../ui/OptionSheet';
 import { PressableOpacity } from '../ui/PressableOpacity';
-import { SelectableRow } from '../ui/SelectableRow';
-import { Sheet } from '../ui/Sheet';
 import { SlugPrefix } from './SlugPrefix';
 
 interface DomainPickerProps {
@@ -34,9 +32,9 @@ export function DomainPicker({ value, onChange }: DomainPickerProps): React.JSX.
     setIsOpen(true);
   }
 
-  function selectDomain({ authority, isDefault }: ServerDomain): void {
+  function selectDomain(authority: string): void {
+    const isDefault = domains.some(domain => domain.isDefault && domain.authority === authority);
     onChange(isDefault ? null : authority);
-    setIsOpen(false);
   }
 
   if (domains.every(domain => domain.authority === selectedAuthority)) {
@@ -55,20 +53,18 @@ export function DomainPicker({ value, onChange }: DomainPickerProps): React.JSX.
         <Icon name="chevron-down" size={14} color="accent" />
       </PressableOpacity>
       <SlugPrefix text="/" />
-      <Sheet isOpen={isOpen} title={t('linkForm.domain.title')} onClose={() => setIsOpen(false)}>
-        <View role="radiogroup">
-          {domains.map(domain => (
-            <SelectableRow
-              key={domain.authority}
-              role="radio"
-              label={domain.authority}
-              trailingText={domain.isDefault ? t('linkForm.domain.default') : undefined}
-              isSelected={domain.authority === selectedAuthority}
-              onPress={() => selectDomain(domain)}
-            />
-          ))}
-        </View>
-      </Sheet>
+      <OptionSheet
+        isOpen={isOpen}
+        title={t('linkForm.domain.title')}
+        options={domains.map(({ authority, isDefault }) => ({
+          value: authority,
+          label: authority,
+          trailingText: isDefault ? t('linkForm.domain.default') : undefined,
+        }))}
+        value={selectedAuthority}
+        onChange={selectDomain}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

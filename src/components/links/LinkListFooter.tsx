@@ -21,7 +21,12 @@ export function LinkListFooter({
     <View style={styles.footer}>
       {error && <SectionError message={getErrorMessage(t, error)} onRetry={retry} />}
       {isAvailable && !error && (
-        <ActivityIndicator aria-label={t('links.loadingMore')} color={palette.textMuted} />
+        <ActivityIndicator
+          accessible
+          // Unlike View, ActivityIndicator does not map `aria-label` to this property on a phone.
+          accessibilityLabel={t('links.loadingMore')}
+          color={palette.textMuted}
+        />
       )}
     </View>
   );

@@ -63,7 +63,7 @@ export const LinkRow = memo(function LinkRow({
   }
 
   const actions = [
-    { name: 'activate', handler: handlers.onOpen },
+    { name: 'activate', label: t('links.row.open'), handler: handlers.onOpen },
     { name: 'copy', label: t('common.copy'), handler: handlers.onCopy },
     ...(canDelete ? [{ name: 'delete', label: t('common.delete'), handler: handlers.onDelete }] : []),
     { name: 'select', label: t('links.row.select'), handler: handlers.onToggle },
@@ -80,7 +80,7 @@ export const LinkRow = memo(function LinkRow({
         {/* Unlike React Native's, this Pressable does not report a swipe as a press. */}
         <Pressable
           role="button"
-          accessibilityActions={actions.map(action => ({ name: action.name, label: action.label }))}
+          accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
           onAccessibilityAction={({ nativeEvent }) =>
             actions.find(({ name }) => name === nativeEvent.actionName)?.handler(link)
           }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLinkState } from '../../hooks/useLinkState';
 import { spacingScale } from '../../styles/spacingScale';
 import type { ShortLink } from '../../types/links';
@@ -20,19 +21,22 @@ interface LinkSummaryProps {
 export function LinkSummary({ link }: LinkSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const state = useLinkState(link);
   const formattedCount = useFormatters().formatCount(link.totalVisits);
 
   return (
     <View style={styles.summary}>
-      <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
+      <AppText variant="bodyStrong" numberOfLines={isLargeText ? 2 : 1} style={styles.title}>
         {getLinkTitle(link)}
       </AppText>
       <ShortUrlText link={link} hostVariant="body" slugVariant="bodyStrong" isAccessible={false} />
       <View style={styles.facts}>
         <View
+          // A flattened view loses its label, and the count would be spoken without its unit.
+          collapsable={false}
           role="group"
-          aria-label={t('links.row.visits', { count: link.totalVisits, formattedCount })}
+          aria-label={t('common.visitCount', { count: link.totalVisits })}
           style={styles.visits}
         >
           <Icon name="stats-chart-outline" size={13} />

@@ -8,6 +8,7 @@ import { selectIsOffline } from '../../store/serversSlice';
 import { metrics } from '../../styles/metrics';
 import { spacingScale } from '../../styles/spacingScale';
 import { Button } from '../ui/Button';
+import { ButtonRow, buttonRowStyles } from '../ui/ButtonRow';
 import { Separator } from '../ui/Separator';
 import { BulkActionSheet } from './BulkActionSheet';
 
@@ -25,24 +26,26 @@ export function SelectionBar({ selection }: SelectionBarProps): React.JSX.Elemen
     <View>
       <Separator />
       <View style={styles.buttons}>
-        <Button
-          variant="secondary"
-          size="compact"
-          icon="pricetag-outline"
-          label={t('links.selection.addTag')}
-          isDisabled={isDisabled}
-          onPress={enterTags}
-          style={styles.button}
-        />
-        <Button
-          variant="danger"
-          size="compact"
-          icon="trash-outline"
-          label={t('common.delete')}
-          isDisabled={isDisabled}
-          onPress={deleteLinks}
-          style={styles.button}
-        />
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            size="compact"
+            icon="pricetag-outline"
+            label={t('links.selection.addTag')}
+            isDisabled={isDisabled}
+            onPress={enterTags}
+            style={buttonRowStyles.halfButton}
+          />
+          <Button
+            variant="danger"
+            size="compact"
+            icon="trash-outline"
+            label={t('common.delete')}
+            isDisabled={isDisabled}
+            onPress={deleteLinks}
+            style={buttonRowStyles.halfButton}
+          />
+        </ButtonRow>
       </View>
       {state && (
         <BulkActionSheet
@@ -58,10 +61,7 @@ export function SelectionBar({ selection }: SelectionBarProps): React.JSX.Elemen
 
 const styles = StyleSheet.create({
   buttons: {
-    flexDirection: 'row',
-    gap: spacingScale.sm,
     paddingHorizontal: metrics.screenMargin,
     paddingVertical: spacingScale.sm,
   },
-  button: { flex: 1 },
 });

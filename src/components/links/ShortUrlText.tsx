@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TextVariant } from '../../styles/textStyles';
 import type { ShortLink } from '../../types/links';
@@ -11,7 +11,6 @@ interface ShortUrlTextProps {
   slugVariant?: TextVariant;
   /** `false` inside a control, whose own label the screen reader speaks. */
   isAccessible?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 /** One line. The host is truncated first, and the slug only if it is wider than the line. */
@@ -20,16 +19,17 @@ export function ShortUrlText({
   hostVariant = 'caption',
   slugVariant = 'captionStrong',
   isAccessible = true,
-  style,
 }: ShortUrlTextProps): React.JSX.Element {
   const { hostPart, shortCode } = splitShortUrl(link);
 
   return (
     <View
+      // A flattened view loses its label, and the two parts would be spoken separately.
+      collapsable={false}
       accessible={isAccessible}
       role="group"
       aria-label={`${hostPart}${shortCode}`}
-      style={[styles.line, style]}
+      style={styles.line}
     >
       <AppText variant={hostVariant} color="textMuted" numberOfLines={1} style={styles.host}>
         {hostPart}

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { SelectableRow } from '../ui/SelectableRow';
-import { Sheet } from '../ui/Sheet';
+import { OptionSheet } from '../ui/OptionSheet';
 import { PickerField } from './PickerField';
 
 interface ConditionChoiceFieldProps {
@@ -29,11 +28,6 @@ export function ConditionChoiceField({
     setIsOpen(true);
   }
 
-  function selectOption(selectedValue: string): void {
-    setIsOpen(false);
-    onChange(selectedValue);
-  }
-
   return (
     <>
       <PickerField
@@ -43,19 +37,14 @@ export function ConditionChoiceField({
         error={error}
         onPress={openSheet}
       />
-      <Sheet isOpen={isOpen} title={label} onClose={() => setIsOpen(false)}>
-        <View role="radiogroup" aria-label={label}>
-          {options.map(option => (
-            <SelectableRow
-              key={option.value}
-              role="radio"
-              label={option.label}
-              isSelected={option.value === value}
-              onPress={() => selectOption(option.value)}
-            />
-          ))}
-        </View>
-      </Sheet>
+      <OptionSheet
+        isOpen={isOpen}
+        title={label}
+        options={options}
+        value={value}
+        onChange={onChange}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { useAppearance } from '../../contexts/AppearanceContext';
-import { useDeviceServices } from '../../contexts/DeviceServicesContext';
 import { useFormatters } from '../../hooks/useFormatters';
 import { formatApiDate } from '../../utils/formatApiDate';
+import { DatePickerDialog } from '../ui/DatePickerDialog';
 import { PickerField } from './PickerField';
 
 interface ConditionDateFieldProps {
@@ -22,9 +21,7 @@ export function ConditionDateField({
   error,
   onChange,
 }: ConditionDateFieldProps): React.JSX.Element {
-  const { t, i18n } = useTranslation();
-  const { colorScheme } = useAppearance();
-  const { DateTimePicker } = useDeviceServices();
+  const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
   const [pickerDate, setPickerDate] = useState<Date | null>(null);
   // Another client can store a date in a form that only the server parses.
@@ -50,14 +47,9 @@ export function ConditionDateField({
         onPress={openPicker}
       />
       {pickerDate && (
-        <DateTimePicker
-          isOpen
+        <DatePickerDialog
           date={pickerDate}
           title={label}
-          confirmLabel={t('common.done')}
-          cancelLabel={t('common.cancel')}
-          languageTag={i18n.language}
-          colorScheme={colorScheme}
           onConfirm={confirmDate}
           onCancel={() => setPickerDate(null)}
         />

@@ -19,6 +19,8 @@ export function SecretField(fieldProps: SecretFieldProps): React.JSX.Element {
       autoComplete="off"
       autoCorrect={false}
       importantForAutofill="no"
+      // With the default keyboard, iOS replaces two hyphens in the revealed text with a dash.
+      keyboardType="ascii-capable"
       trailing={
         <IconButton
           icon={isRevealed ? 'eye-off-outline' : 'eye-outline'}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
@@ -21,6 +22,7 @@ export function ServerFormFooter({
   onSubmit,
 }: ServerFormFooterProps): React.JSX.Element {
   const { t } = useTranslation();
+  const isKeyboardOpen = useIsKeyboardOpen();
 
   return (
     <>
@@ -30,12 +32,15 @@ export function ServerFormFooter({
         isBusy={isBusy}
         onPress={onSubmit}
       />
-      <View style={styles.note}>
-        <Icon name="lock-closed" size={13} color="textMuted" />
-        <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.noteText}>
-          {t('servers.form.keychainNote')}
-        </AppText>
-      </View>
+      {/* Above the keyboard of a small phone, the fields need this space. */}
+      {!isKeyboardOpen && (
+        <View style={styles.note}>
+          <Icon name="lock-closed" size={13} color="textMuted" />
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.noteText}>
+            {t('servers.form.keychainNote')}
+          </AppText>
+        </View>
+      )}
     </>
   );
 }

@@ -5,9 +5,8 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectSettings, settingsChanged } from '../../store/settingsSlice';
 import type { Language, LanguagePreference } from '../../types/settings';
 import { GroupRow } from '../ui/GroupRow';
+import { OptionSheet } from '../ui/OptionSheet';
 import { RowGroup } from '../ui/RowGroup';
-import { SelectableRow } from '../ui/SelectableRow';
-import { Sheet } from '../ui/Sheet';
 
 const LANGUAGE_PREFERENCES: LanguagePreference[] = ['system', 'en', 'de', 'es'];
 
@@ -24,11 +23,6 @@ export function LanguageSetting(): React.JSX.Element {
     return language === 'system' ? t('settings.language.system') : LANGUAGE_NAMES[language];
   }
 
-  function selectLanguage(language: LanguagePreference): void {
-    setIsOpen(false);
-    dispatch(settingsChanged({ language }));
-  }
-
   return (
     <>
       <RowGroup>
@@ -40,20 +34,17 @@ export function LanguageSetting(): React.JSX.Element {
           onPress={() => setIsOpen(true)}
         />
       </RowGroup>
-      <Sheet isOpen={isOpen} title={t('settings.language.title')} onClose={() => setIsOpen(false)}>
-        <RowGroup>
-          {LANGUAGE_PREFERENCES.map(language => (
-            <SelectableRow
-              key={language}
-              role="radio"
-              label={getLanguageName(language)}
-              isSelected={language === settings.language}
-              isInset
-              onPress={() => selectLanguage(language)}
-            />
-          ))}
-        </RowGroup>
-      </Sheet>
+      <OptionSheet
+        isOpen={isOpen}
+        title={t('settings.language.title')}
+        options={LANGUAGE_PREFERENCES.map(language => ({
+          value: language,
+          label: getLanguageName(language),
+        }))}
+        value={settings.language}
+        onChange={language => dispatch(settingsChanged({ language }))}
+        onClose={() => setIsOpen(false)}
+      />
     </>
   );
 }

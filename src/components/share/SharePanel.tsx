@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
 import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDeviceServices } from '../../contexts/DeviceServicesContext';
-import { useBottomInset } from '../../hooks/useBottomInset';
 import { useDiscardDialog } from '../../hooks/useDiscardDialog';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { spacingScale } from '../../styles/spacingScale';
 import { SheetPanel } from '../ui/SheetPanel';
 import { ShareHeader } from './ShareHeader';
@@ -26,7 +25,7 @@ export function SharePanel({
   const { lifecycle } = useDeviceServices();
   const confirmDiscard = useDiscardDialog();
   const { width, height } = useWindowDimensions();
-  const isKeyboardOpen = useBottomInset() > useSafeAreaInsets().bottom;
+  const isKeyboardOpen = useIsKeyboardOpen();
   // In landscape, a fixed footer and the keyboard would leave no room for the focused field.
   const isFooterFixed = height >= width || !isKeyboardOpen;
 

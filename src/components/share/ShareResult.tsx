@@ -11,6 +11,7 @@ import type { ShortLink } from '../../types/links';
 import { splitShortUrl, stripUrlScheme } from '../../utils/urlDisplay';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
+import { ButtonRow, buttonRowStyles } from '../ui/ButtonRow';
 import { Icon } from '../ui/Icon';
 
 interface ShareResultProps {
@@ -55,15 +56,20 @@ export function ShareResult({ link, onDone }: ShareResultProps): React.JSX.Eleme
           {stripUrlScheme(link.longUrl)}
         </AppText>
       </View>
-      <View style={styles.buttons}>
-        <Button label={t('common.done')} variant="secondary" onPress={onDone} style={styles.button} />
+      <ButtonRow>
+        <Button
+          label={t('common.done')}
+          variant="secondary"
+          onPress={onDone}
+          style={buttonRowStyles.halfButton}
+        />
         <Button
           label={t(isCopied ? 'share.copied' : 'common.copy')}
           icon={isCopied ? 'checkmark' : 'copy-outline'}
           onPress={copyShortUrl}
-          style={styles.button}
+          style={buttonRowStyles.halfButton}
         />
-      </View>
+      </ButtonRow>
     </>
   );
 }
@@ -71,7 +77,4 @@ export function ShareResult({ link, onDone }: ShareResultProps): React.JSX.Eleme
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: spacingScale.xs, paddingVertical: spacingScale.sm },
   text: { alignSelf: 'stretch', textAlign: 'center' },
-  // The buttons wrap onto two rows when large text needs more than half of the width.
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacingScale.sm },
-  button: { flexGrow: 1, minWidth: '48%' },
 });

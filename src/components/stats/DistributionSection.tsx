@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacingScale } from '../../styles/spacingScale';
 import type { TopLink } from '../../types/statistics';
 import { getVisitDistribution, getWholePercent } from '../../utils/visitShares';
@@ -10,8 +11,6 @@ import { AppText } from '../ui/AppText';
 import { Section } from '../ui/Section';
 import { LegendDot } from './LegendDot';
 import { StackedBar } from './StackedBar';
-
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 interface DistributionSectionProps {
   topLinks: TopLink[];
@@ -23,9 +22,9 @@ export function DistributionSection({
   serverTotal,
 }: DistributionSectionProps): React.JSX.Element | null {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatPercent } = useFormatters();
   const { palette } = useAppearance();
-  const { fontScale } = useWindowDimensions();
   const distribution = getVisitDistribution(topLinks, serverTotal);
   if (!distribution) {
     return null;
@@ -39,7 +38,7 @@ export function DistributionSection({
     })),
     { name: t('stats.distribution.otherLinks'), count: distribution.otherCount, color: palette.neutral },
   ].filter(({ count }) => count > 0);
-  const entryWidth = segments.length > 1 && fontScale <= MAX_TWO_COLUMN_FONT_SCALE ? '46%' : '100%';
+  const entryWidth = segments.length > 1 && !isLargeText ? '46%' : '100%';
 
   return (
     <Section title={t('stats.distribution.title')}>

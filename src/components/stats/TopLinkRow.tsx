@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacingScale } from '../../styles/spacingScale';
 import type { TopLink } from '../../types/statistics';
 import { getLinkTitle } from '../../utils/getLinkTitle';
@@ -18,14 +19,19 @@ interface TopLinkRowProps {
 
 export function TopLinkRow({ link, rank, onPress }: TopLinkRowProps): React.JSX.Element {
   const { t } = useTranslation();
+  const isLargeText = useIsLargeText();
   const { formatCount } = useFormatters();
   const title = getLinkTitle(link);
   const shortUrl = stripUrlScheme(link.shortUrl);
-  const formattedCount = formatCount(link.totalVisits);
+  const countText = (
+    <AppText variant="bodyStrong" isTabular style={styles.count}>
+      {formatCount(link.totalVisits)}
+    </AppText>
+  );
 
   return (
     <PressableOpacity
-      aria-label={t('stats.topLinks.row', { rank, title, shortUrl, count: link.totalVisits, formattedCount })}
+      aria-label={t('stats.topLinks.row', { rank, title, shortUrl, count: link.totalVisits })}
       onPress={onPress}
       style={styles.row}
     >
@@ -39,10 +45,9 @@ export function TopLinkRow({ link, rank, onPress }: TopLinkRowProps): React.JSX.
         <AppText variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="head">
           {shortUrl}
         </AppText>
+        {isLargeText && countText}
       </View>
-      <AppText variant="bodyStrong" isTabular style={styles.count}>
-        {formattedCount}
-      </AppText>
+      {!isLargeText && countText}
       <Icon name="chevron-forward" size={16} color="textMuted" />
     </PressableOpacity>
   );

@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { cornerRadius } from '../../styles/cornerRadius';
@@ -11,16 +11,15 @@ interface BadgeProps {
   label: string;
   tone?: Tone | 'neutral';
   icon?: IconName;
-  style?: StyleProp<ViewStyle>;
 }
 
-export function Badge({ label, tone = 'neutral', icon, style }: BadgeProps): React.JSX.Element {
+export function Badge({ label, tone = 'neutral', icon }: BadgeProps): React.JSX.Element {
   const { palette } = useAppearance();
   const color = tone === 'neutral' ? 'textMuted' : tone;
   const backgroundColor = tone === 'neutral' ? palette.surface : getTintColor(palette, tone);
 
   return (
-    <View style={[styles.badge, { backgroundColor }, style]}>
+    <View style={[styles.badge, { backgroundColor }]}>
       {icon && <Icon name={icon} size={13} color={color} />}
       <AppText variant="chip" color={color} numberOfLines={1} style={styles.label}>
         {label}

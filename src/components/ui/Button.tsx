@@ -28,7 +28,6 @@ interface ButtonProps {
   icon?: IconName;
   isBusy?: boolean;
   isDisabled?: boolean;
-  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,7 +39,6 @@ export function Button({
   icon,
   isBusy = false,
   isDisabled = false,
-  accessibilityLabel = label,
   style,
 }: ButtonProps): React.JSX.Element {
   const { palette } = useAppearance();
@@ -48,7 +46,7 @@ export function Button({
 
   return (
     <PressableOpacity
-      aria-label={accessibilityLabel}
+      aria-label={label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       hitSlop={size === 'small' ? (metrics.touchTarget - SMALL_HEIGHT) / 2 : undefined}

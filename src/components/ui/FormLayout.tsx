@@ -1,14 +1,5 @@
 import { useRef } from 'react';
-import {
-  ScrollView,
-  StyleSheet,
-  TextInput,
-  View,
-  type HostInstance,
-  type LayoutChangeEvent,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { ScrollView, StyleSheet, TextInput, View, type HostInstance } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useBottomInset } from '../../hooks/useBottomInset';
@@ -25,7 +16,6 @@ interface FormLayoutProps {
   hasFooterSeparator?: boolean;
   /** For a screen without a header. */
   hasTopInset?: boolean;
-  contentStyle?: StyleProp<ViewStyle>;
   scrollViewRef?: React.RefObject<ScrollView | null>;
   children: React.ReactNode;
 }
@@ -35,7 +25,6 @@ export function FormLayout({
   footer,
   hasFooterSeparator = true,
   hasTopInset = false,
-  contentStyle,
   scrollViewRef,
   children,
 }: FormLayoutProps): React.JSX.Element {
@@ -46,13 +35,14 @@ export function FormLayout({
   const activeScrollViewRef = scrollViewRef ?? defaultScrollViewRef;
   const contentRef = useRef<View>(null);
   const scrollOffsetRef = useRef(0);
+  const viewportHeightRef = useRef(0);
 
-  function scrollToFocusedInput(event: LayoutChangeEvent): void {
+  function scrollToFocusedInput(): void {
     const isKeyboardOpen = bottomInset > safeAreaInsets.bottom;
     if (!isKeyboardOpen || !contentRef.current) {
       return;
     }
-    const viewportHeight = event.nativeEvent.layout.height;
+    const viewportHeight = viewportHeightRef.current;
     const focusedInput = TextInput.State.currentlyFocusedInput() as HostInstance | null;
     focusedInput?.measureLayout(contentRef.current, (_left, top, _width, height) => {
       const minimumOffset = Math.min(top, top + height + FOCUSED_INPUT_CLEARANCE - viewportHeight);
@@ -72,13 +62,17 @@ export function FormLayout({
       <ScrollView
         ref={activeScrollViewRef}
         keyboardShouldPersistTaps="handled"
-        onLayout={scrollToFocusedInput}
+        onLayout={event => {
+          viewportHeightRef.current = event.nativeEvent.layout.height;
+          scrollToFocusedInput();
+        }}
         onScroll={event => {
           scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
         }}
         scrollEventThrottle={100}
       >
-        <View ref={contentRef} style={[styles.content, contentStyle]}>
+        {/* The focus events of all inputs bubble here. A move between inputs causes no new layout. */}
+        <View ref={contentRef} onFocus={scrollToFocusedInput} style={styles.content}>
           {children}
         </View>
       </ScrollView>

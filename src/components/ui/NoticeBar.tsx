@@ -1,4 +1,4 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
@@ -14,21 +14,14 @@ interface NoticeBarProps {
   tone?: Tone;
   icon?: IconName;
   action?: { label: string; onPress: () => void };
-  style?: StyleProp<ViewStyle>;
 }
 
-export function NoticeBar({
-  message,
-  tone = 'warning',
-  icon,
-  action,
-  style,
-}: NoticeBarProps): React.JSX.Element {
+export function NoticeBar({ message, tone = 'warning', icon, action }: NoticeBarProps): React.JSX.Element {
   const { palette } = useAppearance();
   useAnnouncement(message);
 
   return (
-    <View style={[styles.bar, { backgroundColor: getTintColor(palette, tone) }, style]}>
+    <View style={[styles.bar, { backgroundColor: getTintColor(palette, tone) }]}>
       {icon && <Icon name={icon} size={18} color={tone} />}
       <AppText role="alert" variant="captionStrong" color={tone} style={styles.message}>
         {message}

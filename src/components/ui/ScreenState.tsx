@@ -1,24 +1,22 @@
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
-import { useAppearance } from '../../contexts/AppearanceContext';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { cornerRadius } from '../../styles/cornerRadius';
-import { getTintColor, type Tone } from '../../styles/palette';
+import { type Tone } from '../../styles/palette';
 import { spacingScale } from '../../styles/spacingScale';
 import { AppText } from './AppText';
 import { Button } from './Button';
-import { Icon, type IconName } from './Icon';
+import { type IconName } from './Icon';
+import { IconDisc } from './IconDisc';
 import { TextButton } from './TextButton';
 
 const DISC_SIZE = 88;
 
 const DEFAULTS_BY_KIND = {
-  loading: { tone: 'accent', icon: undefined },
   empty: { tone: 'accent', icon: 'file-tray-outline' },
   error: { tone: 'danger', icon: 'alert-circle-outline' },
 } as const;
 
-export interface ScreenStateAction {
+interface ScreenStateAction {
   label: string;
   onPress: () => void;
   icon?: IconName;
@@ -44,7 +42,6 @@ export function ScreenState({
   action,
   secondaryAction,
 }: ScreenStateProps): React.JSX.Element {
-  const { palette } = useAppearance();
   useAnnouncement(title);
 
   return (
@@ -53,13 +50,7 @@ export function ScreenState({
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
     >
-      <View aria-hidden style={[styles.disc, { backgroundColor: getTintColor(palette, tone) }]}>
-        {icon ? (
-          <Icon name={icon} size={40} color={tone} />
-        ) : (
-          <ActivityIndicator size="large" color={palette[tone]} />
-        )}
-      </View>
+      <IconDisc icon={icon} tone={tone} size={DISC_SIZE} />
       <AppText role="heading" variant="title" style={styles.text}>
         {title}
       </AppText>
@@ -81,14 +72,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacingScale.sm,
     padding: spacingScale.xxl,
-  },
-  disc: {
-    width: DISC_SIZE,
-    height: DISC_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    marginBottom: spacingScale.md,
-    borderRadius: cornerRadius.full,
   },
   text: { width: '100%', maxWidth: 360, textAlign: 'center' },
   action: { maxWidth: '100%', marginTop: spacingScale.lg },

@@ -51,6 +51,8 @@ export function SheetPanel({
 
   return (
     <View
+      // A flattened view has no native view to receive the escape gesture of VoiceOver.
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={[
         styles.container,

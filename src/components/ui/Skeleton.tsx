@@ -1,4 +1,4 @@
-import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { cornerRadius } from '../../styles/cornerRadius';
@@ -7,17 +7,13 @@ interface SkeletonProps {
   width?: DimensionValue;
   height?: number;
   radius?: number;
-  style?: StyleProp<ViewStyle>;
 }
 
 export function Skeleton({
   width = '100%',
   height = 13,
   radius = cornerRadius.full,
-  style,
 }: SkeletonProps): React.JSX.Element {
   const { palette } = useAppearance();
-  return (
-    <View style={[{ width, height, borderRadius: radius, backgroundColor: palette.separator }, style]} />
-  );
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: palette.separator }} />;
 }

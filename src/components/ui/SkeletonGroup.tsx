@@ -10,13 +10,12 @@ const PULSE_ANIMATION: CSSAnimationProperties = {
 };
 
 interface SkeletonGroupProps {
-  label?: string;
   style?: StyleProp<ViewStyle>;
   children: React.ReactNode;
 }
 
 /** Presents its `Skeleton` children to the screen reader as one progress indicator. */
-export function SkeletonGroup({ label, style, children }: SkeletonGroupProps): React.JSX.Element {
+export function SkeletonGroup({ style, children }: SkeletonGroupProps): React.JSX.Element {
   const { t } = useTranslation();
   const isMotionReduced = useReducedMotion();
 
@@ -24,7 +23,7 @@ export function SkeletonGroup({ label, style, children }: SkeletonGroupProps): R
     <Animated.View
       accessible
       role="progressbar"
-      aria-label={label ?? t('common.loading')}
+      aria-label={t('common.loading')}
       aria-busy
       style={[style, !isMotionReduced && PULSE_ANIMATION]}
     >

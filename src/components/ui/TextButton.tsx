@@ -13,7 +13,7 @@ interface TextButtonProps {
   variant?: TextVariant;
   isUnderlined?: boolean;
   isDisabled?: boolean;
-  accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -24,17 +24,22 @@ export function TextButton({
   variant = 'bodyStrong',
   isUnderlined = false,
   isDisabled = false,
-  accessibilityLabel = label,
+  maxFontSizeMultiplier,
   style,
 }: TextButtonProps): React.JSX.Element {
   return (
     <PressableOpacity
-      aria-label={accessibilityLabel}
+      aria-label={label}
       disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, isDisabled && styles.disabled, style]}
     >
-      <AppText variant={variant} color={color} style={isUnderlined && styles.underlined}>
+      <AppText
+        variant={variant}
+        color={color}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={isUnderlined && styles.underlined}
+      >
         {label}
       </AppText>
     </PressableOpacity>

@@ -14,4 +14,6 @@ export function ButtonRow({ children }: ButtonRowProps): React.JSX.Element {
 export const buttonRowStyles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacingScale.sm },
   button: { flexGrow: 1, maxWidth: '100%' },
+  /** For one of two buttons of equal width. */
+  halfButton: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
 });
