@@ -3,6 +3,7 @@ import type { Root } from 'react-dom/client';
 import { App } from '../../App';
 import { ShareApp } from '../../ShareApp';
 import { createAppStore } from '../../src/store/createAppStore';
+import { createWidgetRefreshMiddleware } from '../../src/store/createWidgetRefreshMiddleware';
 import { addBrowserEffects } from './addBrowserEffects';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { connectSampleServer } from './connectSampleServer';
@@ -20,7 +21,7 @@ export async function launchApp(root: Root, parameters: LaunchParameters): Promi
   performance.mark('start');
   const fakeServices = createPreviewServices(parameters);
   const services = addBrowserEffects(fakeServices);
-  const store = createAppStore(services);
+  const store = createAppStore(services, [createWidgetRefreshMiddleware()]);
   if (scenario === 'connected') await connectSampleServer(store, getServerUrl(parameters));
 
   root.render(

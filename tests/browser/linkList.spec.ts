@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
+import { confirmDeletion } from './support/pageActions';
 import { swipeElement } from './support/swipeElement';
 
 const SWIPE_LEFT = { deltaX: -140 };
@@ -16,10 +17,7 @@ test.describe('acceptance: delete', () => {
 
     await swipeElement(page.getByText('Spring sale'), SWIPE_LEFT);
     await page.getByRole('button', { name: 'Delete' }).click();
-    await page
-      .getByRole('dialog', { name: 'Delete this link?' })
-      .getByRole('button', { name: 'Delete' })
-      .click();
+    await confirmDeletion(page, 'Delete this link?');
 
     await expect(page.getByText('No short links yet')).toBeVisible();
     expect(server.findLink('sale')).toBeUndefined();

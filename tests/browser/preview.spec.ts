@@ -2,6 +2,7 @@ import { expect } from '@playwright/test';
 
 import { formatLaunchQuery } from '../../dev/preview/launchParameters';
 import { test } from './support/fixtures';
+import { confirmDeletion } from './support/pageActions';
 
 const DELETE_REQUEST = {
   title: 'Delete this link?',
@@ -19,6 +20,16 @@ test('keeps the saved server across a reload', async ({ page, app }) => {
   await expect(page.getByRole('tab', { name: 'Stats' })).toBeVisible();
 });
 
+test('refreshes the widget snapshot at launch, as a phone does', async ({ page, server, app }) => {
+  server.addLink({ visitCount: 5 });
+
+  await app.launchConnected();
+
+  await expect
+    .poll(() => page.evaluate(() => window.deviceServices.sharedStorage.getWidgetSnapshot()?.total))
+    .toBe(5);
+});
+
 test('answers a confirmation request with the pressed button', async ({ page, app }) => {
   await app.launch();
   const confirmation = page.evaluate(
@@ -26,7 +37,7 @@ test('answers a confirmation request with the pressed button', async ({ page, ap
     DELETE_REQUEST,
   );
 
-  await page.getByRole('dialog', { name: 'Delete this link?' }).getByRole('button', { name: 'Delete' }).tap();
+  await confirmDeletion(page, 'Delete this link?');
 
   expect(await confirmation).toBe(true);
 });

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { getDaysAgo } from '../support/visits';
 import { test } from './support/fixtures';
+import { openStats } from './support/pageActions';
 
 const getTooltip = (page: Page) => page.getByText(/human · .*bot/);
 
@@ -18,8 +19,7 @@ test.beforeEach(async ({ page, server, app }) => {
   server.addLink({ shortCode: 'sale' });
   server.addVisits('sale', { count: 172, date: getDaysAgo(3), isBot: false });
   server.addVisits('sale', { count: 19, date: getDaysAgo(3), isBot: true });
-  await app.launchConnected();
-  await page.getByRole('tab', { name: /Stats/ }).click();
+  await openStats({ page, app });
   await expect(page.getByText('191 visits')).toBeVisible();
   await page.getByRole('radio', { name: '7 days' }).click();
 });

@@ -1,13 +1,13 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Scene } from '../support/scene';
+import { confirmDeletion, getButton } from '../support/pageActions';
+import type { Scene, SceneContext } from '../support/scene';
 import { swipeElement } from '../support/swipeElement';
-
-type SceneContext = Parameters<Scene['prepare']>[0];
 
 const FIRST_TITLE = 'Spring sale landing page';
 const SECOND_TITLE = 'Beta invite for early testers';
 const LIST_REQUEST = { method: 'GET', path: '/short-urls' };
+const EXPORT_REQUEST = { ...LIST_REQUEST, query: { 'tags[]': 'blog' } };
 
 async function showSampleLinks({ page, server, app }: SceneContext, clipboardText?: string) {
   server.loadSampleData();
@@ -15,20 +15,16 @@ async function showSampleLinks({ page, server, app }: SceneContext, clipboardTex
   await expect(page.getByText(FIRST_TITLE)).toBeVisible();
 }
 
-async function pressButton(page: Page, name: string) {
-  await page.getByRole('button', { name, exact: true }).click();
-}
-
 async function openFilterSheet(context: SceneContext) {
   await showSampleLinks(context);
-  await pressButton(context.page, 'Filter links');
+  await getButton(context.page, 'Filter links').click();
   await context.page.getByRole('checkbox', { name: /^blog/ }).click();
   await context.page.getByRole('checkbox', { name: /^events/ }).click();
 }
 
 async function openMoreOptions(context: SceneContext) {
   await openFilterSheet(context);
-  await pressButton(context.page, 'More options');
+  await getButton(context.page, 'More options').click();
 }
 
 async function selectTwoLinks(context: SceneContext) {
@@ -40,8 +36,8 @@ async function selectTwoLinks(context: SceneContext) {
 }
 
 async function deleteSelectedLinks(page: Page) {
-  await pressButton(page, 'Delete');
-  await page.getByRole('dialog', { name: 'Delete 2 links?' }).getByRole('button', { name: 'Delete' }).click();
+  await getButton(page, 'Delete').click();
+  await confirmDeletion(page, 'Delete 2 links?');
 }
 
 export const linkScenes: Scene[] = [
@@ -136,7 +132,7 @@ export const linkScenes: Scene[] = [
     prepare: async context => {
       await openMoreOptions(context);
       await context.page.getByRole('switch', { name: 'Hide expired' }).click();
-      await pressButton(context.page, 'Show links');
+      await getButton(context.page, 'Show links').click();
       await expect(context.page.getByText('Filter by tag')).toBeHidden();
     },
   },
@@ -145,8 +141,11 @@ export const linkScenes: Scene[] = [
     prepare: async context => {
       await openMoreOptions(context);
       context.server.addLinks(2_500, () => ({ tags: ['blog'] }));
-      context.server.delayRequests({ ...LIST_REQUEST, query: { itemsPerPage: '1000' }, delayMs: 4_000 });
-      await pressButton(context.page, 'Export as CSV');
+      const releaseFirstBatch = context.server.holdRequests(EXPORT_REQUEST);
+      await getButton(context.page, 'Export as CSV').click();
+      await expect.poll(() => context.server.requests.some(({ query }) => 'tags[]' in query)).toBe(true);
+      context.server.holdRequests(EXPORT_REQUEST);
+      releaseFirstBatch();
       await expect(context.page.getByText(/^1,000 of/)).toBeVisible();
     },
   },
@@ -155,7 +154,7 @@ export const linkScenes: Scene[] = [
     name: 'links-bulk-tag',
     prepare: async context => {
       await selectTwoLinks(context);
-      await pressButton(context.page, 'Add tag');
+      await getButton(context.page, 'Add tag').click();
       await context.page.getByLabel('Tags', { exact: true }).fill('promo,sh');
     },
   },

@@ -1,8 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import type { Scene } from '../support/scene';
-
-type SceneContext = Parameters<Scene['prepare']>[0];
+import { getButton } from '../support/pageActions';
+import type { Scene, SceneContext } from '../support/scene';
 
 const RULES_PATH = '/short-urls/app/redirect-rules';
 const RULES = [
@@ -23,8 +22,6 @@ const RULES = [
     conditions: [{ type: 'weekday', matchKey: null, matchValue: 'sunday' }],
   },
 ];
-
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 async function openRules({ page, app, server }: SceneContext, rules = RULES) {
   server.addLink({ shortCode: 'app', longUrl: 'https://example.com/download' });

@@ -31,14 +31,7 @@ export function createAppDriver(page: Page, serverUrl: string) {
       );
     },
     getClipboardText: () => page.evaluate(() => window.deviceServices.clipboard.text),
-    setClipboardText: (text: string) =>
-      page.evaluate(value => window.deviceServices.clipboard.writeText(value), text),
     emitForeground: () => page.evaluate(() => window.deviceServices.lifecycle.emitForeground()),
     openDeepLink: (url: string) => page.evaluate(value => window.deviceServices.linking.emitUrl(value), url),
-    setStorageFailure: (failure: LaunchParameters['storageFailure'] | 'none') =>
-      page.evaluate(value => {
-        window.deviceServices.keyValueStorage.failsReads = value === 'read';
-        window.deviceServices.keyValueStorage.failsWrites = value === 'write';
-      }, failure),
   };
 }
