@@ -7,7 +7,7 @@ import { AppearanceProvider } from '../contexts/AppearanceContext';
 import { DeviceServicesContext, useDeviceServices } from '../contexts/DeviceServicesContext';
 import { useAppSelector } from '../hooks/useAppStore';
 import { createI18n } from '../localization/createI18n';
-import { resolveLanguage } from '../localization/resolveLanguage';
+import { resolveLanguageTag } from '../localization/resolveLanguage';
 import type { AppStore } from '../store/createAppStore';
 import { selectSettings } from '../store/settingsSlice';
 import type { DeviceServices } from '../types/deviceServices';
@@ -44,8 +44,8 @@ function PreferenceProviders({ children }: { children: ReactNode }): React.JSX.E
   const { locale } = useDeviceServices();
   const theme = useAppSelector(state => selectSettings(state).theme);
   const languagePreference = useAppSelector(state => selectSettings(state).language);
-  const language = resolveLanguage(languagePreference, locale.getLanguageTags());
-  const i18n = useMemo(() => createI18n(language), [language]);
+  const languageTag = resolveLanguageTag(languagePreference, locale.getLanguageTags());
+  const i18n = useMemo(() => createI18n(languageTag), [languageTag]);
 
   return (
     <I18nextProvider i18n={i18n}>

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeviceServices } from '../contexts/DeviceServicesContext';
 import { createFormatters, type Formatters } from '../localization/createFormatters';
-import { resolveFormatLanguageTag } from '../localization/resolveLanguage';
 import type { LocaleService } from '../types/deviceServices';
 
 const formattersByLocale = new Map<string, Formatters>();
 
-function getCachedFormatters(language: string, locale: LocaleService): Formatters {
-  const languageTag = resolveFormatLanguageTag(language, locale.getLanguageTags());
+function getCachedFormatters(languageTag: string, locale: LocaleService): Formatters {
   const uses24HourClock = locale.uses24HourClock();
   // An Intl.DateTimeFormat keeps the time zone in which it was constructed.
   const cacheKey = [languageTag, uses24HourClock, locale.getTimeZone()].join();

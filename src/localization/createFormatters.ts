@@ -18,16 +18,22 @@ export interface Formatters {
   formatTime: (date: DateInput) => string;
 }
 
+type NumberFormatter = (value: number) => string;
+
+function createNumberFormatter(languageTag: string, options: Intl.NumberFormatOptions): NumberFormatter {
+  let numberFormat: Intl.NumberFormat | undefined;
+  return value => {
+    numberFormat ??= new Intl.NumberFormat(languageTag, options);
+    return numberFormat.format(value);
+  };
+}
+
+export function createCountFormatter(languageTag: string): NumberFormatter {
+  return createNumberFormatter(languageTag, { maximumFractionDigits: 0 });
+}
+
 /** Each Intl object is constructed on first use, because construction is slow on Hermes. */
 export function createFormatters(languageTag: string, uses24HourClock: boolean): Formatters {
-  function createNumberFormatter(options: Intl.NumberFormatOptions): (value: number) => string {
-    let numberFormat: Intl.NumberFormat | undefined;
-    return value => {
-      numberFormat ??= new Intl.NumberFormat(languageTag, options);
-      return numberFormat.format(value);
-    };
-  }
-
   function createDateFormatter(options: Intl.DateTimeFormatOptions): (date: DateInput) => string {
     let dateFormat: Intl.DateTimeFormat | undefined;
     return date => {
@@ -45,8 +51,8 @@ export function createFormatters(languageTag: string, uses24HourClock: boolean):
   };
 
   return {
-    formatCount: createNumberFormatter({ maximumFractionDigits: 0 }),
-    formatPercent: createNumberFormatter({ style: 'percent', maximumFractionDigits: 0 }),
+    formatCount: createCountFormatter(languageTag),
+    formatPercent: createNumberFormatter(languageTag, { style: 'percent', maximumFractionDigits: 0 }),
     formatDate: createDateFormatter({ ...dayOptions, year: 'numeric' }),
     formatDateTime: createDateFormatter({ ...dayOptions, year: 'numeric', ...timeOptions }),
     formatShortDate: createDateFormatter(dayOptions),

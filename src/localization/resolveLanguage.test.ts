@@ -1,21 +1,19 @@
-import { resolveFormatLanguageTag, resolveLanguage } from './resolveLanguage';
+import { resolveLanguageTag } from './resolveLanguage';
 
-describe('resolveLanguage', () => {
-  it('prefers the chosen language to those of the phone', () => {
-    expect(resolveLanguage('en', ['de-DE'])).toBe('en');
+describe('resolveLanguageTag', () => {
+  it("uses the first of the phone's languages that is translated", () => {
+    expect(resolveLanguageTag('system', ['fr-FR', 'es-MX', 'de-DE'])).toBe('es-MX');
   });
 
   it.each([[['ja-JP']], [['zh-Hans-CN', 'fr']], [[]]])('falls back to English for %j', languageTags => {
-    expect(resolveLanguage('system', languageTags)).toBe('en');
-  });
-});
-
-describe('resolveFormatLanguageTag', () => {
-  it("uses the phone's region for the app language", () => {
-    expect(resolveFormatLanguageTag('en', ['fr-FR', 'en-GB'])).toBe('en-GB');
+    expect(resolveLanguageTag('system', languageTags)).toBe('en');
   });
 
-  it('ignores the region of another language', () => {
-    expect(resolveFormatLanguageTag('en', ['fr-FR'])).toBe('en');
+  it('prefers the chosen language to those of the phone', () => {
+    expect(resolveLanguageTag('en', ['de-DE'])).toBe('en');
+  });
+
+  it("uses the phone's region for the chosen language", () => {
+    expect(resolveLanguageTag('en', ['de-DE', 'en-GB'])).toBe('en-GB');
   });
 });

@@ -1,5 +1,7 @@
 import type { Language } from '../types/settings';
 import { englishTranslations } from './translations/englishTranslations';
+import { germanTranslations } from './translations/germanTranslations';
+import { spanishTranslations } from './translations/spanishTranslations';
 
 type Translations = typeof englishTranslations;
 
@@ -11,6 +13,9 @@ declare module 'i18next' {
 
 export const FALLBACK_LANGUAGE: Language = 'en';
 
-export const resources = {
-  en: { translation: englishTranslations },
-} satisfies Partial<Record<Language, { translation: Translations }>>;
+/** Metro inlines imports, so a language's files are evaluated only when its function is called. */
+export const translationLoaders: Record<Language, () => Translations> = {
+  en: () => englishTranslations,
+  de: () => germanTranslations,
+  es: () => spanishTranslations,
+};

@@ -127,7 +127,7 @@ export function AppNavigator(): React.JSX.Element {
   );
 }
 
-function getTabTitleKey(routeName: string | undefined): `app.tabs.${'links' | 'stats' | 'settings'}` {
+function getTabTitleKey(routeName: string | undefined): `${'links' | 'stats' | 'settings'}.title` {
   switch (routeName) {
     case 'Stats':
       return 'stats.title';

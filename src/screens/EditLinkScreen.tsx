@@ -32,7 +32,7 @@ export function EditLinkScreen({ navigation, route }: RootScreenProps<'EditLink'
       <ScreenState
         kind="empty"
         icon="unlink-outline"
-        title={t('linkForm.missingTitle')}
+        title={t('linkDetail.notFound.title')}
         message={t('errors.linkNotFound')}
         action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
       />

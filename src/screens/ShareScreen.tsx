@@ -80,7 +80,7 @@ export function ShareScreen({ sharedText }: ShareScreenProps): React.JSX.Element
       content: <ShareForm longUrl={longUrl.value} form={form} />,
       footer: (
         <Button
-          label={t(form.requestError ? 'common.retry' : 'share.shorten')}
+          label={t(form.requestError ? 'common.retry' : 'common.shorten')}
           isBusy={form.isBusy}
           onPress={() => void form.submitForm(longUrl.value)}
         />

@@ -12,7 +12,7 @@ export interface Visit {
   isBot: boolean;
   referrer: string;
   userAgent: string;
-  countryName: string | null;
+  countryCode: string | null;
   visitedUrl: string | null;
 }
 

@@ -95,7 +95,7 @@ describe('loading', () => {
 
     await pressText('Spring sale');
 
-    expect(await screen.findAllByText(/didn't recognize this address/)).not.toEqual([]);
+    expect(await screen.findAllByText(/didn’t recognize this address/)).not.toEqual([]);
     expect(screen.getByText('Save image')).toBeOnTheScreen();
   });
 
@@ -135,7 +135,7 @@ describe('loading', () => {
 describe('a code that the API cannot address', () => {
   it.each([
     ['shorten', /these details come from your list/],
-    ['docs/visits', /can't reach a link with this slug/],
+    ['docs/visits', /can’t reach a link with this slug/],
   ])('shows %s from list data and leaves the server status alone', async (shortCode, explanation) => {
     server.addLink({ ...SALE, shortCode });
     const { store } = await renderLinkList(server);

@@ -84,7 +84,7 @@ describe('the list', () => {
     server.failRequests({ path: RULES_PATH, mode: 'htmlPage' });
     await openLinkDetail(server, 'app');
     await pressText('Redirect rules');
-    await screen.findByText(/didn't come from a Shlink API/);
+    await screen.findByText(/didn’t come from a Shlink API/);
     server.clearFailures();
 
     await pressText('Retry');
@@ -204,7 +204,7 @@ describe('adding a rule', () => {
     fillFields({ 'Country code': 'FR' });
     await saveForm();
 
-    expect(await screen.findByText('Country is FR')).toBeOnTheScreen();
+    expect(await screen.findByText('Country is France')).toBeOnTheScreen();
   });
 
   it('offers only the conditions and devices of the server’s version', async () => {

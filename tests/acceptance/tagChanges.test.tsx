@@ -15,7 +15,7 @@ import { answerDialog } from '../support/renderApp';
 import { getProfiles } from '../support/servers';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 
-const FORBIDDEN_MESSAGE = /This API key isn't allowed to rename or delete tags/;
+const FORBIDDEN_MESSAGE = /This API key isn’t allowed to rename or delete tags/;
 const SALE_LINK = { domain: null, shortCode: 'sale' };
 
 const server = setUpFakeServer();
@@ -130,7 +130,7 @@ describe('renaming a tag', () => {
   it.each([
     [{ status: 500 }, /^Server error/],
     [{ status: 404, type: 'tag-not-found' }, /^This tag no longer exists/],
-    [{ mode: 'connectionReset' }, /^Can't reach the server/],
+    [{ mode: 'connectionReset' }, /^Can’t reach the server/],
   ] as const)('keeps the name after the failure %j', async (failure, expectedMessage) => {
     await renderTags();
     server.failNextRequest({ method: 'PUT', ...failure });
@@ -147,7 +147,7 @@ describe('renaming a tag', () => {
     server.failNextRequest({ method: 'PUT', mode: 'connectionReset', afterCommit });
     enterNewName('promo', 'offers');
     pressSave();
-    await screen.findByText(/^Can't reach the server/);
+    await screen.findByText(/^Can’t reach the server/);
 
     await saveForm();
 

@@ -39,7 +39,7 @@ export function LinkFieldRows({ link }: LinkFieldRowsProps): React.JSX.Element {
       {link.validSince !== null && (
         <GroupRow
           icon="play-circle-outline"
-          label={t('linkDetail.fields.validSince')}
+          label={t('linkForm.validSince.label')}
           value={formatDateTime(link.validSince)}
         />
       )}

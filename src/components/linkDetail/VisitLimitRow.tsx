@@ -17,7 +17,7 @@ export function VisitLimitRow({ link }: VisitLimitRowProps): React.JSX.Element {
   const label = t('linkDetail.fields.limit');
 
   if (link.maxVisits === null) {
-    return <GroupRow icon="speedometer-outline" label={label} value={t('linkDetail.fields.noLimit')} />;
+    return <GroupRow icon="speedometer-outline" label={label} value={t('linkForm.maxVisits.empty')} />;
   }
   return (
     <GroupRow
@@ -27,7 +27,7 @@ export function VisitLimitRow({ link }: VisitLimitRowProps): React.JSX.Element {
         total: formatCount(link.totalVisits),
         limit: formatCount(link.maxVisits),
       })}
-      trailing={
+      valueAccessory={
         <ProgressBar
           ratio={link.totalVisits / link.maxVisits}
           label={label}

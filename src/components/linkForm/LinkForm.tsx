@@ -90,7 +90,7 @@ export function LinkForm({ initialValues, savedLink, saveLink, onSaved }: LinkFo
       />
       <LimitFields control={control} />
       <Disclosure
-        label={t('linkForm.moreOptions.title')}
+        label={t('common.moreOptions')}
         isExpanded={isExpanded}
         onToggle={() => setIsExpanded(!isExpanded)}
       >

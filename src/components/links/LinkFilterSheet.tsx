@@ -6,9 +6,11 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useLinkExport } from '../../hooks/useLinkExport';
 import { selectLinkQuery } from '../../store/linkSelectors';
 import { queryChanged } from '../../store/linksSlice';
+import { selectIsOffline } from '../../store/serversSlice';
 import type { LinkQuery } from '../../types/links';
 import { isQueryFiltered } from '../../utils/linkQuery';
 import { Button } from '../ui/Button';
+import { ButtonRow, buttonRowStyles } from '../ui/ButtonRow';
 import { Disclosure } from '../ui/Disclosure';
 import { InlineError } from '../ui/InlineError';
 import { Sheet } from '../ui/Sheet';
@@ -31,6 +33,7 @@ export function LinkFilterSheet({ isOpen, onClose, onSelectLinks }: LinkFilterSh
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const query = useAppSelector(selectLinkQuery);
+  const isOffline = useAppSelector(selectIsOffline);
   const [changes, setChanges] = useState<Partial<LinkQuery>>({});
   const [isExpanded, setIsExpanded] = useState(() => isQueryFiltered({ ...query, searchTerm: '', tags: [] }));
   const { state: exportState, startExport, cancelExport } = useLinkExport(onClose);
@@ -93,7 +96,31 @@ export function LinkFilterSheet({ isOpen, onClose, onSelectLinks }: LinkFilterSh
       onClose={onClose}
       title={t('links.filter.title')}
       headerAction={<TextButton label={t('common.clear')} onPress={clearDraft} />}
-      footer={<Button label={t('links.filter.apply')} onPress={showLinks} />}
+      footer={
+        <>
+          {isExpanded && (
+            <ButtonRow>
+              <Button
+                variant="secondary"
+                size="compact"
+                style={buttonRowStyles.halfButton}
+                label={t('links.selection.start')}
+                isDisabled={isOffline}
+                onPress={selectLinks}
+              />
+              <Button
+                variant="secondary"
+                size="compact"
+                style={buttonRowStyles.halfButton}
+                label={t('links.export.start')}
+                isDisabled={isOffline}
+                onPress={exportLinks}
+              />
+            </ButtonRow>
+          )}
+          <Button label={t('links.filter.apply')} onPress={showLinks} />
+        </>
+      }
       isScrollable={false}
     >
       <TagFilterList
@@ -102,16 +129,11 @@ export function LinkFilterSheet({ isOpen, onClose, onSelectLinks }: LinkFilterSh
         height={isExpanded ? EXPANDED_LIST_HEIGHT : LIST_HEIGHT}
         header={
           <Disclosure
-            label={t('links.filter.moreOptions')}
+            label={t('common.moreOptions')}
             isExpanded={isExpanded}
             onToggle={() => setIsExpanded(!isExpanded)}
           >
-            <LinkFilterOptions
-              query={draft}
-              onChange={updateDraft}
-              onSelectLinks={selectLinks}
-              onExport={exportLinks}
-            />
+            <LinkFilterOptions query={draft} onChange={updateDraft} />
           </Disclosure>
         }
       />

@@ -1,15 +1,14 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
-import { useFormatters } from '../../hooks/useFormatters';
+import { useMatchingTags } from '../../hooks/useMatchingTags';
 import { useServerTags } from '../../hooks/useServerTags';
 import { getErrorMessage } from '../../localization/getErrorMessage';
 import { selectIsOffline } from '../../store/serversSlice';
 import { spacingScale } from '../../styles/spacingScale';
 import type { TagSummary } from '../../types/links';
-import { filterTags } from '../../utils/filterTags';
 import { normalizeTag } from '../../utils/normalizeTags';
 import { AppText } from '../ui/AppText';
 import { SearchField } from '../ui/SearchField';
@@ -35,12 +34,11 @@ export function TagFilterList({
   header,
 }: TagFilterListProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { formatCount } = useFormatters();
   const isOffline = useAppSelector(selectIsOffline);
   const { tags, isLoading, error, reload } = useServerTags();
   const [searchText, setSearchText] = useState('');
   const searchTerm = normalizeTag(searchText);
-  const matchingTags = useMemo(() => filterTags(tags, searchText), [searchText, tags]);
+  const matchingTags = useMatchingTags(tags, searchText);
 
   function renderTag({ tag, linkCount }: TagSummary): React.JSX.Element {
     const isSelected = selectedTags.includes(tag);
@@ -48,10 +46,7 @@ export function TagFilterList({
       <SelectableRow
         role="checkbox"
         label={tag}
-        trailingText={t('links.filter.linkCount', {
-          count: linkCount,
-          formattedCount: formatCount(linkCount),
-        })}
+        trailingText={t('common.linkCount', { count: linkCount })}
         isSelected={isSelected}
         onPress={() =>
           onChange(isSelected ? selectedTags.filter(otherTag => otherTag !== tag) : [...selectedTags, tag])
@@ -79,11 +74,7 @@ export function TagFilterList({
 
   return (
     <View style={styles.container}>
-      <SearchField
-        value={searchText}
-        onChangeText={setSearchText}
-        placeholder={t('links.filter.searchTags')}
-      />
+      <SearchField value={searchText} onChangeText={setSearchText} placeholder={t('tags.search')} />
       <FlatList
         data={matchingTags}
         keyExtractor={({ tag }) => tag}

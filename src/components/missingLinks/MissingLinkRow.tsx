@@ -25,7 +25,6 @@ export function MissingLinkRow({ missingLink, shortUrl, onPress }: MissingLinkRo
   const { t } = useTranslation();
   const { formatCount, formatDateTime } = useFormatters();
   const { shortCode, visitCount, lastVisitedAtMs } = missingLink;
-  const formattedCount = formatCount(visitCount);
   const linkState = useAppSelector(state => {
     const savedLink = selectLink(state, missingLink);
     return savedLink && getLinkState(savedLink, Date.now());
@@ -56,9 +55,9 @@ export function MissingLinkRow({ missingLink, shortUrl, onPress }: MissingLinkRo
       <AppText
         variant="bodyStrong"
         isTabular
-        accessibilityLabel={t('missingLinks.visitCount', { count: visitCount, formattedCount })}
+        accessibilityLabel={t('common.visitCount', { count: visitCount })}
       >
-        {formattedCount}
+        {formatCount(visitCount)}
       </AppText>
       <Icon name="chevron-forward" size={16} color="textMuted" />
     </PressableOpacity>

@@ -22,10 +22,7 @@ export function MissingLinksSummary({
 
   return (
     <>
-      <Section
-        title={t('missingLinks.visitCount', { count: totalCount, formattedCount: formatCount(totalCount) })}
-        hasSeparator={false}
-      >
+      <Section title={t('common.visitCount', { count: totalCount })} hasSeparator={false}>
         <AppText color="textMuted">{t('missingLinks.summary', { dayCount: MISSING_LINK_DAY_COUNT })}</AppText>
         {sampledCount < totalCount && (
           <AppText variant="captionStrong" color="textMuted">
@@ -34,7 +31,7 @@ export function MissingLinksSummary({
         )}
         {unlistedCount > 0 && (
           <AppText variant="caption" color="textMuted">
-            {t('missingLinks.unlisted', { count: unlistedCount, formattedCount: formatCount(unlistedCount) })}
+            {t('missingLinks.unlisted', { count: unlistedCount })}
           </AppText>
         )}
       </Section>

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
+import { getCountryName } from '../../localization/getCountryName';
 import type { RedirectCondition } from '../../types/redirectRules';
 import { BROWSERS, DEVICES, isKnownConditionType } from '../../utils/redirectConditions';
 
@@ -24,6 +25,9 @@ export function useConditionDescription(): (condition: RedirectCondition) => str
       return t('redirectRules.descriptions.browser', { value: t(`redirectRules.browsers.${browser}`) });
     }
     const value = matchValue ?? '';
+    if (type === 'geolocation-country-code') {
+      return t(`redirectRules.descriptions.${type}`, { value: getCountryName(t, value) });
+    }
     const isDate = (type === 'before-date' || type === 'after-date') && !Number.isNaN(Date.parse(value));
     return t(`redirectRules.descriptions.${type}`, {
       key: matchKey ?? '',

@@ -29,7 +29,7 @@ export function LinkSettings(): React.JSX.Element {
       />
       <GroupRow
         icon="pricetags-outline"
-        label={t('settings.links.manageTags')}
+        label={t('tags.title')}
         hasChevron
         onPress={() => navigation.navigate('ManageTags')}
       />

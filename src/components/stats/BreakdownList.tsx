@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { DEVICE_TYPES } from '../../constants/statistics';
+import { getCountryName } from '../../localization/getCountryName';
 import type { BreakdownDimension, VisitCounts } from '../../types/statistics';
 import { rankVisitCounts } from '../../utils/visitShares';
 import { BreakdownRow } from './BreakdownRow';
@@ -32,6 +33,9 @@ export function BreakdownList({ dimension, counts }: BreakdownListProps): React.
 function getValueName(t: TFunction, dimension: BreakdownDimension, value: string | null): string {
   if (value === null) {
     return t(dimension === 'referrer' ? 'stats.breakdown.direct' : 'stats.breakdown.unknown');
+  }
+  if (dimension === 'country') {
+    return getCountryName(t, value);
   }
   const deviceType = dimension === 'device' && DEVICE_TYPES.find(type => type === value);
   return deviceType ? t(`stats.breakdown.device.${deviceType}`) : value;

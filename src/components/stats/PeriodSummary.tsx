@@ -28,7 +28,7 @@ function getTrend(changePercent: number): keyof typeof TRENDS {
 
 export function PeriodSummary({ series }: PeriodSummaryProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { formatCount, formatPercent } = useFormatters();
+  const { formatPercent } = useFormatters();
   const total = sumDailyVisits(series.days);
   const changePercent = getChangePercent(total, series.previousTotal);
 
@@ -45,7 +45,7 @@ export function PeriodSummary({ series }: PeriodSummaryProps): React.JSX.Element
   return (
     <View style={styles.row}>
       <AppText variant="heading" isTabular>
-        {t('stats.chart.visitCount', { count: total, formattedCount: formatCount(total) })}
+        {t('common.visitCount', { count: total })}
       </AppText>
       {changePercent !== null && renderChange(changePercent)}
     </View>

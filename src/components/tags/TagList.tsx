@@ -1,15 +1,15 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useBottomInset } from '../../hooks/useBottomInset';
 import type { ManagedTags } from '../../hooks/useManagedTags';
+import { useMatchingTags } from '../../hooks/useMatchingTags';
 import { useRefreshControl } from '../../hooks/useRefreshControl';
 import { selectIsOffline } from '../../store/serversSlice';
 import { metrics } from '../../styles/metrics';
 import { spacingScale } from '../../styles/spacingScale';
-import { filterTags } from '../../utils/filterTags';
 import { LinkListSkeleton } from '../links/LinkListSkeleton';
 import { ConnectionNotice } from '../servers/ConnectionNotice';
 import { RequestErrorState } from '../servers/RequestErrorState';
@@ -30,7 +30,7 @@ export function TagList({ managedTags, onSelect }: TagListProps): React.JSX.Elem
   const bottomInset = useBottomInset();
   const refreshControl = useRefreshControl(isLoading);
   const [searchText, setSearchText] = useState('');
-  const matchingTags = useMemo(() => filterTags(tags, searchText), [tags, searchText]);
+  const matchingTags = useMatchingTags(tags, searchText);
 
   // The saved copy's counts are partial, so they are shown only below the offline notice.
   const areCountsLoading = isSavedCopy && !isOffline;
@@ -40,7 +40,7 @@ export function TagList({ managedTags, onSelect }: TagListProps): React.JSX.Elem
 
   function renderPlaceholder(): React.JSX.Element {
     if (isSavedCopy && isLoading) {
-      return <LinkListSkeleton />;
+      return <LinkListSkeleton lineCount={2} />;
     }
     return tags.length === 0 ? (
       <ScreenState

@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useFormatters } from '../../hooks/useFormatters';
 import { metrics } from '../../styles/metrics';
 import { spacingScale } from '../../styles/spacingScale';
 import { textStyles } from '../../styles/textStyles';
@@ -25,7 +24,6 @@ export const TagRow = memo(function TagRow({
   onPress,
 }: TagRowProps): React.JSX.Element {
   const { t } = useTranslation();
-  const { formatCount } = useFormatters();
   const { tag, linkCount, totalVisits } = summary;
 
   return (
@@ -42,8 +40,8 @@ export const TagRow = memo(function TagRow({
         ) : (
           <AppText variant="caption" color="textMuted" isTabular>
             {t('tags.counts', {
-              links: t('tags.linkCount', { count: linkCount, formattedCount: formatCount(linkCount) }),
-              visits: t('tags.visitCount', { count: totalVisits, formattedCount: formatCount(totalVisits) }),
+              links: t('common.linkCount', { count: linkCount }),
+              visits: t('common.visitCount', { count: totalVisits }),
             })}
           </AppText>
         )}

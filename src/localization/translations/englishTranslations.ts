@@ -1,5 +1,6 @@
 import app from './en/app.json';
 import common from './en/common.json';
+import countries from './en/countries.json';
 import errors from './en/errors.json';
 import linkDetail from './en/linkDetail.json';
 import linkForm from './en/linkForm.json';
@@ -15,6 +16,7 @@ import tags from './en/tags.json';
 export const englishTranslations = {
   app,
   common,
+  countries,
   errors,
   linkDetail,
   linkForm,

@@ -67,7 +67,7 @@ export function parseVisit(record: unknown): Visit | null {
     isBot: potentialBot === true,
     referrer: readString(referer),
     userAgent: readString(userAgent),
-    countryName: readString(readObject(visitLocation).countryName) || null,
+    countryCode: readString(readObject(visitLocation).countryCode) || null,
     visitedUrl: readString(visitedUrl) || null,
   };
 }

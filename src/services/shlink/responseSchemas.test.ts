@@ -71,11 +71,11 @@ describe('a visit record', () => {
   const date = '2030-01-01T11:00:00+01:00';
 
   it.each([
-    [{ visitLocation: { countryName: 'Spain' } }, { countryName: 'Spain' }],
-    [{ visitLocation: { countryName: '', isEmpty: true } }, { countryName: null }],
+    [{ visitLocation: { countryCode: 'ES' } }, { countryCode: 'ES' }],
+    [{ visitLocation: { countryCode: '', isEmpty: true } }, { countryCode: null }],
     [
       { visitLocation: null, referer: null, userAgent: null, visitedUrl: null },
-      { countryName: null, referrer: '', userAgent: '', visitedUrl: null },
+      { countryCode: null, referrer: '', userAgent: '', visitedUrl: null },
     ],
   ])('reads %j as %j', (fields, expectedFields) => {
     const page = visitPageResponseSchema.parse({ visits: createPage([{ date, ...fields }]) });

@@ -51,7 +51,7 @@ export const tagScenes: Scene[] = [
         .getByRole('dialog', { name: 'Delete this tag?' })
         .getByRole('button', { name: 'Delete' })
         .click();
-      await expect(page.getByText(/isn't allowed to rename or delete/)).toBeVisible();
+      await expect(page.getByText(/isn’t allowed to rename or delete/)).toBeVisible();
     },
   },
   {

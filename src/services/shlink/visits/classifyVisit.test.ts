@@ -6,7 +6,7 @@ const EMPTY_VISIT: Visit = {
   isBot: false,
   referrer: '',
   userAgent: '',
-  countryName: null,
+  countryCode: null,
   visitedUrl: null,
 };
 

@@ -51,7 +51,7 @@ export function classifyVisit(visit: Visit): Record<BreakdownDimension, string |
   const { device, browser } = classifyUserAgent(visit.userAgent);
   return {
     referrer: getReferrerHost(visit.referrer),
-    country: visit.countryName || null,
+    country: visit.countryCode || null,
     device: visit.isBot ? 'bot' : device,
     browser,
   };
