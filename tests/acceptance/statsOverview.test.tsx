@@ -4,7 +4,7 @@ import { LinkDetailScreen } from '../../src/screens/LinkDetailScreen';
 import { deleteLink, updateLink } from '../../src/store/linkWriteThunks';
 import { selectLink } from '../../src/store/linkSelectors';
 import { selectIsOffline } from '../../src/store/serversSlice';
-import { captureRequestTimeouts, setClock } from '../support/clock';
+import { setClock, trackRequestTimeouts } from '../support/clock';
 import { relaunchApp, renderConnectedApp } from '../support/renderApp';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 import { addLinkWithVisits, openTab, pullToRefreshStats, renderStatsTab } from '../support/statsScreen';
@@ -136,7 +136,7 @@ describe('a failed section', () => {
   ];
 
   beforeEach(() => {
-    addLinkWithVisits(server, 'Sale', 5);
+    server.addVisits(addLinkWithVisits(server, 'Sale', 0), { count: 5, referer: '' });
   });
 
   it.each(sections)('leaves the others working when it is the $name', async failedSection => {
@@ -159,19 +159,40 @@ describe('a failed section', () => {
 
     expect(await screen.findByLabelText(label)).toBeOnTheScreen();
   });
+});
 
-  it('does not put the app offline when only the totals time out', async () => {
+describe('when only the totals time out', () => {
+  async function expireTotalsRequest() {
+    addLinkWithVisits(server, 'Sale', 5);
     server.holdRequests({ path: '/visits' });
-    const expireRequestTimeouts = captureRequestTimeouts();
-    const { store } = await renderStatsTab(server);
+    const listPendingTimeouts = trackRequestTimeouts();
+    const app = await renderStatsTab(server);
     await screen.findByLabelText(/^Daily visits/);
     await screen.findByLabelText(/^1\. Sale/);
+    await waitFor(() => expect(listPendingTimeouts()).toHaveLength(1));
+    server.clearRequests();
+    act(listPendingTimeouts()[0]);
+    await waitFor(() =>
+      expect(server.requests).toContainEqual(expect.objectContaining({ path: '/health', status: 200 })),
+    );
+    await waitFor(() => expect(listPendingTimeouts()).toEqual([]));
+    return app;
+  }
 
-    act(expireRequestTimeouts);
+  it('shows the error in their section alone', async () => {
+    await expireTotalsRequest();
 
-    expect(await screen.findByText(/took too long/)).toBeOnTheScreen();
-    await waitFor(() => expect(server.requests.at(-1)).toMatchObject({ path: '/health', status: 200 }));
+    expect(await screen.findAllByText(/took too long/)).toHaveLength(1);
+    expect(screen.getByLabelText(/^Daily visits/)).toBeOnTheScreen();
+  });
+
+  it('stays online, with Create enabled', async () => {
+    const { store } = await expireTotalsRequest();
+
+    await openTab('Links');
+
     expect(selectIsOffline(store.getState())).toBe(false);
+    expect(await screen.findByLabelText('Create link')).toBeEnabled();
   });
 });
 
