@@ -3,7 +3,10 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -83,22 +86,21 @@ export function AppNavigator(): React.JSX.Element {
             <Stack.Screen
               name="RedirectRuleForm"
               component={RedirectRuleFormScreen}
-              options={({ route }) => ({
-                title: t(
-                  route.params.ruleIndex === null ? 'redirectRules.addTitle' : 'redirectRules.editTitle',
-                ),
-                headerLeft: () => <HeaderCancelButton />,
-              })}
+              options={({ route }) =>
+                createFormOptions(
+                  t(route.params.ruleIndex === null ? 'redirectRules.addTitle' : 'redirectRules.editTitle'),
+                )
+              }
             />
             <Stack.Screen
               name="CreateLink"
               component={CreateLinkScreen}
-              options={{ title: t('linkForm.createTitle'), headerLeft: () => <HeaderCancelButton /> }}
+              options={createFormOptions(t('linkForm.createTitle'))}
             />
             <Stack.Screen
               name="EditLink"
               component={EditLinkScreen}
-              options={{ title: t('linkForm.editTitle'), headerLeft: () => <HeaderCancelButton /> }}
+              options={createFormOptions(t('linkForm.editTitle'))}
             />
             <Stack.Screen
               name="ManageTags"
@@ -113,18 +115,22 @@ export function AppNavigator(): React.JSX.Element {
             <Stack.Screen
               name="AddServer"
               component={AddServerScreen}
-              options={{ title: t('servers.add'), headerLeft: () => <HeaderCancelButton /> }}
+              options={createFormOptions(t('servers.add'))}
             />
             <Stack.Screen
               name="EditServer"
               component={EditServerScreen}
-              options={{ title: t('servers.edit'), headerLeft: () => <HeaderCancelButton /> }}
+              options={createFormOptions(t('servers.edit'))}
             />
           </Stack.Group>
         )}
       </Stack.Navigator>
     </NavigationContainer>
   );
+}
+
+function createFormOptions(title: string): NativeStackNavigationOptions {
+  return { title, headerLeft: () => <HeaderCancelButton /> };
 }
 
 function getTabTitleKey(routeName: string | undefined): `${'links' | 'stats' | 'settings'}.title` {

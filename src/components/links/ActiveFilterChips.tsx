@@ -19,7 +19,7 @@ export function ActiveFilterChips({ query, onChange }: ActiveFilterChipsProps): 
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.scroller}
+      style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
       {query.tags.map(tag => (
@@ -65,7 +65,7 @@ export function ActiveFilterChips({ query, onChange }: ActiveFilterChipsProps): 
 }
 
 const styles = StyleSheet.create({
-  scroller: { flexGrow: 0, marginBottom: -spacingScale.xs },
+  scrollView: { flexGrow: 0, marginBottom: -spacingScale.xs },
   // The vertical padding contains the part of a chip's touch target that extends beyond its pill.
   chips: { gap: spacingScale.sm, paddingHorizontal: metrics.screenMargin, paddingVertical: 6 },
 });

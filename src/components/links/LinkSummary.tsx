@@ -31,7 +31,7 @@ export function LinkSummary({ link }: LinkSummaryProps): React.JSX.Element {
         {getLinkTitle(link)}
       </AppText>
       <ShortUrlText link={link} hostVariant="body" slugVariant="bodyStrong" isAccessible={false} />
-      <View style={styles.facts}>
+      <View style={styles.metadata}>
         <View
           // A flattened view loses its label, and the count would be spoken without its unit.
           collapsable={false}
@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   summary: { flex: 1, gap: 1 },
   // A right-to-left title starts at the same edge as the lines below it.
   title: { textAlign: 'left' },
-  facts: {
+  metadata: {
     minHeight: 22,
     flexDirection: 'row',
     flexWrap: 'wrap',

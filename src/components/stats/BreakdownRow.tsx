@@ -32,7 +32,7 @@ export function BreakdownRow({ name, count, total, largestCount }: BreakdownRowP
       accessible
       role="group"
       aria-label={t('stats.breakdown.row', { name, count, percent })}
-      style={styles.row}
+      style={[styles.row, isLargeText && styles.twoLineRow]}
     >
       <View style={[styles.track, isLargeText && styles.fullLine]}>
         <View style={[styles.bar, { width: `${(count / largestCount) * 100}%` }]} />
@@ -66,6 +66,7 @@ const buildStyles = (palette: Palette) =>
       minHeight: BREAKDOWN_ROW_HEIGHT,
       justifyContent: 'center',
     },
+    twoLineRow: { columnGap: spacingScale.md, marginBottom: spacingScale.sm },
     fullLine: { flexBasis: '100%' },
     bar: {
       position: 'absolute',
