@@ -18,7 +18,7 @@ export async function connectSampleServer(store: AppStore, baseUrl: string): Pro
   await waitForStartup(store);
   await store.dispatch(
     saveServer(
-      { name: 'Home server', baseUrl, version: DEFAULT_VERSION },
+      { name: 'Homelab', baseUrl, version: DEFAULT_VERSION },
       { apiKey: TEST_API_KEY, customHeaders: {} },
     ),
   );

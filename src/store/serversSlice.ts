@@ -50,3 +50,8 @@ export const { selectServers, selectActiveServerId, selectActiveServer } = serve
 export function selectIsOffline(state: RootState): boolean {
   return !selectIsNetworkConnected(state) || selectActiveServer(state)?.status === 'unreachable';
 }
+
+/** No request can succeed until the connection or the API key changes. */
+export function selectIsDisconnected(state: RootState): boolean {
+  return selectIsOffline(state) || selectActiveServer(state)?.status === 'unauthorized';
+}

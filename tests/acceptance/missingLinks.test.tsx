@@ -3,14 +3,19 @@ import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-
 import { setClock } from '../support/clock';
 import { fillFields, LONG_URL, saveForm } from '../support/linkForm';
 import { renderLinkList } from '../support/linkList';
+import { waitForStartedRequests } from '../support/serverState';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 import { openTab } from '../support/statsScreen';
 import { getDaysAgo } from '../support/visits';
 
 const TITLE = 'Visits to missing links';
+const PAST_DATE = '2020-01-01T00:00:00Z';
+const FUTURE_DATE = '2099-01-01T00:00:00Z';
 const ORPHAN_REQUEST = { path: '/visits/orphan' };
 
 const server = setUpFakeServer();
+
+beforeEach(() => setClock(new Date(2026, 2, 10, 12)));
 
 function addMissingVisits(path: string, count = 1, date?: Date) {
   server.addOrphanVisits({ visitedUrl: `https://s.example.com/${path}`, count, date });
@@ -68,6 +73,7 @@ describe('the row on Stats', () => {
     await screen.findByText('No visits recorded yet');
 
     expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
+    await waitForStartedRequests(server);
     expect(getOrphanRequests()).toEqual([]);
   });
 
@@ -79,6 +85,16 @@ describe('the row on Stats', () => {
 
     expect(await screen.findByText('Couldn’t load the count')).toBeOnTheScreen();
     expect(await screen.findByLabelText(/^Total visits: 3\./)).toBeOnTheScreen();
+  });
+
+  it('loads the count again on Retry', async () => {
+    addMissingVisits('sale', 27);
+    server.failNextRequest({ ...ORPHAN_REQUEST, status: 500 });
+    await renderStats();
+
+    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByText('27')).toBeOnTheScreen();
   });
 });
 
@@ -97,7 +113,6 @@ describe('the list of missing links', () => {
   });
 
   it('shows the time of the last visit', async () => {
-    setClock(new Date(2026, 2, 10, 12));
     addMissingVisits('sale', 1, new Date(2026, 2, 1, 8));
     addMissingVisits('sale', 1, new Date(2026, 2, 9, 15, 30));
 
@@ -124,7 +139,7 @@ describe('the list of missing links', () => {
   });
 
   it('marks a saved link that is disabled without requesting any link', async () => {
-    server.addLink({ shortCode: 'rsvp', validUntil: getDaysAgo(3) });
+    server.addLink({ shortCode: 'rsvp', validUntil: PAST_DATE });
     addMissingVisits('rsvp');
     addMissingVisits('sale');
 
@@ -191,9 +206,9 @@ describe('a missing link', () => {
   });
 
   it.each([
-    [{ validUntil: getDaysAgo(3) }, 'This link exists, but it has expired.'],
+    [{ validUntil: PAST_DATE }, 'This link exists, but it has expired.'],
     [{ maxVisits: 1, visitCount: 1 }, 'This link exists, but it has reached its visit limit.'],
-    [{ validSince: getDaysAgo(-3) }, 'This link exists, but it isn’t valid yet.'],
+    [{ validSince: FUTURE_DATE }, 'This link exists, but it isn’t valid yet.'],
     [{}, 'This link exists now and works.'],
   ])('is explained if the server has it with %j', async (fields, expectedMessage) => {
     addMissingVisits('rsvp');
@@ -208,7 +223,7 @@ describe('a missing link', () => {
   it('opens in Detail if it exists', async () => {
     addMissingVisits('rsvp');
     await renderMissingLinks();
-    server.addLink({ shortCode: 'rsvp', title: 'Meetup', validUntil: getDaysAgo(3) });
+    server.addLink({ shortCode: 'rsvp', title: 'Meetup', validUntil: PAST_DATE });
     pressRow('s.example.com/rsvp');
 
     fireEvent.press(await screen.findByText('Show link details'));

@@ -3,11 +3,11 @@ import type { DataMethods } from '../createDataMethods';
 import type { ServerContext } from '../ServerContext';
 import { addSampleLinks, type SampleLink } from './addSampleLinks';
 
-const LONG_DOMAIN = 'links.marketing-department.europe-west.intranet.example.org';
+export const LONG_DOMAIN = 'links.marketing-department.europe-west.intranet.example.org';
 const LONG_SLUG = 'quarterly-infrastructure-review-and-capacity-plan';
-const LONG_URL = `https://reports.${LONG_DOMAIN}/${'archive/infrastructure/'.repeat(8)}index.html?utm_source=newsletter&utm_medium=email`;
+export const LONG_URL = `https://reports.${LONG_DOMAIN}/${'archive/infrastructure/'.repeat(8)}index.html?utm_source=newsletter&utm_medium=email`;
 
-const TEN_TAGS = [
+export const TEN_TAGS = [
   'announcements',
   'capacity-planning-and-procurement-for-next-year',
   'europe',

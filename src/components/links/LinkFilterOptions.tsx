@@ -2,11 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppSelector } from '../../hooks/useAppStore';
-import { selectActiveServer, selectIsOffline } from '../../store/serversSlice';
+import { selectActiveServer } from '../../store/serversSlice';
 import { spacingScale } from '../../styles/spacingScale';
 import type { LinkQuery, TagsMode } from '../../types/links';
 import { hasServerFeature } from '../../utils/serverFeatures';
-import { GroupRow } from '../ui/GroupRow';
 import { RowGroup } from '../ui/RowGroup';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SelectableRow } from '../ui/SelectableRow';
@@ -17,39 +16,15 @@ const TAGS_MODES: TagsMode[] = ['any', 'all'];
 interface LinkFilterOptionsProps {
   query: LinkQuery;
   onChange: (changes: Partial<LinkQuery>) => void;
-  onSelectLinks: () => void;
-  onExport: () => void;
 }
 
-export function LinkFilterOptions({
-  query,
-  onChange,
-  onSelectLinks,
-  onExport,
-}: LinkFilterOptionsProps): React.JSX.Element {
+export function LinkFilterOptions({ query, onChange }: LinkFilterOptionsProps): React.JSX.Element {
   const { t } = useTranslation();
   const server = useAppSelector(selectActiveServer);
-  const isOffline = useAppSelector(selectIsOffline);
   const domains = server && hasServerFeature(server.version, 'domainFilter') ? server.domains : [];
 
   return (
     <View style={styles.options}>
-      <RowGroup>
-        <GroupRow
-          icon="checkmark-circle-outline"
-          tone="accent"
-          label={t('links.selection.start')}
-          isDisabled={isOffline}
-          onPress={onSelectLinks}
-        />
-        <GroupRow
-          icon="download-outline"
-          tone="accent"
-          label={t('links.export.start')}
-          isDisabled={isOffline}
-          onPress={onExport}
-        />
-      </RowGroup>
       <RowGroup>
         <SwitchRow
           icon="time-outline"

@@ -8,7 +8,12 @@ import { SkeletonGroup } from '../ui/SkeletonGroup';
 
 const TITLE_WIDTHS = ['72%', '84%', '62%', '78%', '68%', '82%', '74%', '66%'] as const;
 
-export function LinkListSkeleton(): React.JSX.Element {
+interface LinkListSkeletonProps {
+  /** A link's row has three lines of text, and a tag's row has two. */
+  lineCount?: 2 | 3;
+}
+
+export function LinkListSkeleton({ lineCount = 3 }: LinkListSkeletonProps): React.JSX.Element {
   return (
     <SkeletonGroup style={styles.group}>
       {TITLE_WIDTHS.map(titleWidth => (
@@ -18,7 +23,7 @@ export function LinkListSkeleton(): React.JSX.Element {
             <View style={styles.lines}>
               <Skeleton width={titleWidth} />
               <Skeleton width="54%" />
-              <Skeleton width="35%" />
+              {lineCount === 3 && <Skeleton width="35%" />}
             </View>
           </View>
           <Separator />

@@ -7,7 +7,7 @@ import type { RequestThunkFactory } from '../../hooks/useRequest';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { countMissingLinkVisits } from '../../services/shlink/visits/missingLinkVisits';
 import { runServerRequest } from '../../store/runServerRequest';
-import { selectActiveServer } from '../../store/serversSlice';
+import { selectActiveServer, selectIsDisconnected } from '../../store/serversSlice';
 import { hasServerFeature } from '../../utils/serverFeatures';
 import { GroupRow } from '../ui/GroupRow';
 import { RowGroup } from '../ui/RowGroup';
@@ -22,8 +22,9 @@ export function MissingLinksSection(): React.JSX.Element | null {
   const { formatCount } = useFormatters();
   const navigation = useRootNavigation();
   const version = useAppSelector(state => selectActiveServer(state)?.version);
+  const isDisconnected = useAppSelector(selectIsDisconnected);
   const isSupported = version !== undefined && hasServerFeature(version, 'missingLinkVisits');
-  const { data: visitCount, error } = useFocusedRequest(isSupported ? loadVisitCount : null);
+  const { data: visitCount, error, reload } = useFocusedRequest(isSupported ? loadVisitCount : null);
 
   if (!isSupported) {
     return null;
@@ -39,6 +40,9 @@ export function MissingLinksSection(): React.JSX.Element | null {
           hasChevron
           onPress={() => navigation.navigate('MissingLinks')}
         />
+        {error && !isDisconnected && (
+          <GroupRow icon="refresh" tone="accent" label={t('common.retry')} onPress={reload} />
+        )}
       </RowGroup>
     </Section>
   );

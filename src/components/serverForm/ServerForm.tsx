@@ -6,6 +6,7 @@ import { View, type ScrollView } from 'react-native';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { metrics } from '../../styles/metrics';
+import { spacingScale } from '../../styles/spacingScale';
 import { getServerChange } from '../../utils/getServerChange';
 import { getReusableCredentials, parseServerForm, type SavedServer } from '../../utils/parseServerForm';
 import { Disclosure } from '../ui/Disclosure';
@@ -56,6 +57,7 @@ export function ServerForm({ savedServer, isOnboarding = false }: ServerFormProp
   return (
     <FormLayout
       scrollViewRef={scrollViewRef}
+      horizontalMargin={isOnboarding ? spacingScale.xl : undefined}
       hasTopInset={isOnboarding}
       hasFooterSeparator={!isOnboarding}
       footer={

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getErrorMessage } from '../../localization/getErrorMessage';
-import { selectActiveServer, selectIsOffline } from '../../store/serversSlice';
+import { selectIsDisconnected } from '../../store/serversSlice';
 import { spacingScale } from '../../styles/spacingScale';
 import type { ShlinkError } from '../../types/errors';
 import { AppText } from '../ui/AppText';
@@ -21,10 +21,8 @@ interface SectionStatusProps {
 export function SectionStatus({ error, fetchedAt, onRetry }: SectionStatusProps): React.JSX.Element | null {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatters();
-  // The screen's connection notice explains these two states once, for all sections.
-  const isDisconnected = useAppSelector(
-    state => selectIsOffline(state) || selectActiveServer(state)?.status === 'unauthorized',
-  );
+  // The screen's connection notice explains this state once, for all sections.
+  const isDisconnected = useAppSelector(selectIsDisconnected);
 
   if (!error && !(isDisconnected && fetchedAt)) {
     return null;

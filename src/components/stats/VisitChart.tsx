@@ -11,7 +11,7 @@ import type { Palette } from '../../styles/palette';
 import { spacingScale } from '../../styles/spacingScale';
 import { textStyles } from '../../styles/textStyles';
 import type { DailyVisits } from '../../types/statistics';
-import { getAxisMaximum } from '../../utils/chartAxis';
+import { getChartAxis } from '../../utils/chartAxis';
 import { getBusiestDay, sumDailyVisits } from '../../utils/dailyVisits';
 import { ChartTooltip } from './ChartTooltip';
 
@@ -35,7 +35,7 @@ export const VisitChart = memo(function VisitChart({ days }: VisitChartProps): R
   const width = layoutWidth ?? windowWidth;
   const selectedEntry = selection && days[selection.index];
   const lastIndex = days.length - 1;
-  const peak = Math.max(...days.flatMap(({ human, bot }) => [human, bot]));
+  const axis = getChartAxis(Math.max(...days.flatMap(({ human, bot }) => [human, bot])));
 
   function formatDay(entry: DailyVisits | undefined): string {
     return entry ? formatShortDate(parseISO(entry.day)) : '';
@@ -73,9 +73,15 @@ export const VisitChart = memo(function VisitChart({ days }: VisitChartProps): R
         curve="monotone"
         legend={false}
         showDots={false}
-        showHorizontalGridLines
-        yDomain={[0, getAxisMaximum(peak)]}
-        formatYLabel={formatCount}
+        showHorizontalGridLines={false}
+        referenceLines={axis.gridValues.map(y => ({
+          y,
+          color: palette.separator,
+          opacity: 1,
+          strokeWidth: 1,
+        }))}
+        yDomain={[0, axis.maximum]}
+        formatYLabel={value => (axis.gridValues.includes(value) ? formatCount(value) : '')}
         labelStrategy="show"
         formatXLabel={formatAxisLabel}
         crosshair={{ color: palette.textMuted, strokeDasharray: [3, 3], strokeWidth: 1, opacity: 1 }}
@@ -110,7 +116,6 @@ function buildTheme(palette: Palette): CartesianChartTheme {
   return {
     background: palette.background,
     plotBackground: palette.background,
-    grid: palette.separator,
     mutedText: palette.textMuted,
     typography: { axisLabelSize: textStyles.chip.fontSize },
   };

@@ -16,6 +16,7 @@ interface FormLayoutProps {
   hasFooterSeparator?: boolean;
   /** For a screen without a header. */
   hasTopInset?: boolean;
+  horizontalMargin?: number;
   scrollViewRef?: React.RefObject<ScrollView | null>;
   children: React.ReactNode;
 }
@@ -25,6 +26,7 @@ export function FormLayout({
   footer,
   hasFooterSeparator = true,
   hasTopInset = false,
+  horizontalMargin = metrics.screenMargin,
   scrollViewRef,
   children,
 }: FormLayoutProps): React.JSX.Element {
@@ -36,6 +38,7 @@ export function FormLayout({
   const contentRef = useRef<View>(null);
   const scrollOffsetRef = useRef(0);
   const viewportHeightRef = useRef(0);
+  const marginStyle = { paddingHorizontal: horizontalMargin };
 
   function scrollToFocusedInput(): void {
     const isKeyboardOpen = bottomInset > safeAreaInsets.bottom;
@@ -72,11 +75,13 @@ export function FormLayout({
         scrollEventThrottle={100}
       >
         {/* The focus events of all inputs bubble here. A move between inputs causes no new layout. */}
-        <View ref={contentRef} onFocus={scrollToFocusedInput} style={styles.content}>
+        <View ref={contentRef} onFocus={scrollToFocusedInput} style={[styles.content, marginStyle]}>
           {children}
         </View>
       </ScrollView>
-      {footer ? <View style={[styles.footer, hasFooterSeparator && styles.separated]}>{footer}</View> : null}
+      {footer ? (
+        <View style={[styles.footer, marginStyle, hasFooterSeparator && styles.separated]}>{footer}</View>
+      ) : null}
     </View>
   );
 }
@@ -84,11 +89,7 @@ export function FormLayout({
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
     container: { flex: 1, backgroundColor: palette.background },
-    content: { gap: spacingScale.lg, padding: metrics.screenMargin },
-    footer: {
-      gap: spacingScale.md,
-      paddingHorizontal: metrics.screenMargin,
-      paddingVertical: spacingScale.md,
-    },
+    content: { gap: spacingScale.lg, paddingVertical: metrics.screenMargin },
+    footer: { gap: spacingScale.md, paddingVertical: spacingScale.md },
     separated: { borderTopWidth: metrics.hairline, borderTopColor: palette.separator },
   });

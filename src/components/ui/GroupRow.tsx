@@ -14,6 +14,8 @@ export interface GroupRowProps {
   caption?: string;
   value?: string;
   valueColor?: ColorName;
+  /** Drawn before `value`, and moves below the label with it. */
+  valueAccessory?: React.ReactNode;
   trailing?: React.ReactNode;
   onPress?: () => void;
   hasChevron?: boolean;
@@ -29,6 +31,7 @@ export function GroupRow({
   caption,
   value,
   valueColor = 'textMuted',
+  valueAccessory,
   trailing,
   onPress,
   hasChevron = false,
@@ -52,9 +55,12 @@ export function GroupRow({
           ) : null}
         </View>
         {value ? (
-          <AppText color={valueColor} style={styles.value}>
-            {value}
-          </AppText>
+          <View style={styles.value}>
+            {valueAccessory}
+            <AppText color={valueColor} style={styles.valueText}>
+              {value}
+            </AppText>
+          </View>
         ) : null}
       </View>
       {trailing}
@@ -63,9 +69,9 @@ export function GroupRow({
   );
 
   if (!onPress) {
-    // Grouping would hide a control in `trailing` from the screen reader.
+    // Grouping would hide a control in `trailing` or `valueAccessory` from the screen reader.
     return (
-      <View accessible={!trailing} aria-label={accessibilityLabel} style={rowStyle}>
+      <View accessible={!trailing && !valueAccessory} aria-label={accessibilityLabel} style={rowStyle}>
         {content}
       </View>
     );
@@ -101,6 +107,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacingScale.md,
   },
   labels: { maxWidth: '100%', gap: 2 },
-  value: { maxWidth: '100%' },
+  value: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: spacingScale.sm },
+  valueText: { flexShrink: 1 },
   disabled: { opacity: metrics.disabledOpacity },
 });

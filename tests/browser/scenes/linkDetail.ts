@@ -17,9 +17,9 @@ async function openSampleLink(context: SceneContext) {
   await expect(context.page.getByText('Direct', { exact: true })).toBeAttached();
 }
 
-async function openStressLink(context: SceneContext) {
+async function openStressLink(context: SceneContext, shortCode = 'viral') {
   context.server.loadStressData();
-  await openDetail(context, 'viral');
+  await openDetail(context, shortCode);
 }
 
 function scrollToHeading(page: Page, name: string) {
@@ -67,6 +67,9 @@ export const linkDetailScenes: Scene[] = [
       await scrollToHeading(context.page, 'Destination');
     },
   },
+  { name: 'detail-right-to-left', prepare: context => openStressLink(context, 'arabic') },
+  { name: 'detail-emoji', prepare: context => openStressLink(context, '🎉') },
+  { name: 'detail-unbreakable-text', prepare: context => openStressLink(context, 'W'.repeat(50)) },
   {
     name: 'detail-offline',
     prepare: async context => {

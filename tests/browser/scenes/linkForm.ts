@@ -33,6 +33,13 @@ async function fillCreateForm(context: SceneContext) {
   await expect(getButton(page, 'Add tag shared')).toBeVisible();
 }
 
+async function editStressLink({ page, app, server }: SceneContext, shortCode: string) {
+  server.loadStressData();
+  await app.launchConnected({ deepLink: `app://links/${encodeURIComponent(shortCode)}` });
+  await getButton(page, 'Edit').click();
+  await expect(getInput(page, 'Slug')).toBeVisible();
+}
+
 export const linkFormScenes: Scene[] = [
   { name: 'create-empty', prepare: openCreateForm },
   { name: 'create-filled', prepare: fillCreateForm },
@@ -118,4 +125,7 @@ export const linkFormScenes: Scene[] = [
       await expect(getInput(page, 'Slug')).toBeVisible();
     },
   },
+  { name: 'edit-stress', prepare: context => editStressLink(context, 'viral') },
+  { name: 'edit-right-to-left', prepare: context => editStressLink(context, 'arabic') },
+  { name: 'edit-emoji', prepare: context => editStressLink(context, '🎉') },
 ];

@@ -69,6 +69,14 @@ export const missingLinkScenes: Scene[] = [
     },
   },
   {
+    name: 'missing-links-count-failed',
+    prepare: async ({ page, server, app }) => {
+      server.failRequests({ path: '/visits/orphan', status: 500 });
+      await app.launchConnected({ deepLink: 'app://stats' });
+      await page.getByRole('button', { name: 'Retry' }).scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'missing-links-loading',
     prepare: async context => {
       context.server.holdRequests({ path: '/visits/orphan' });

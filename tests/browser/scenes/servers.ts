@@ -19,10 +19,10 @@ async function openSettings(page: Page) {
 async function openServerMenu({ page, app }: SceneContext) {
   await app.launchConnected();
   await openSettings(page);
-  await tapButton(page, 'Options for Home server');
+  await tapButton(page, 'Options for Homelab');
 }
 
-/** Leaves "Home server" with a rejected key, and a second, active server called `name`. */
+/** Leaves "Homelab" with a rejected key, and a second, active server called `name`. */
 async function launchWithTwoServers({ page, server, app }: SceneContext, name: string) {
   server.configure({ apiKey: 'rotated-key' });
   await app.launchConnected();

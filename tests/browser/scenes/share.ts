@@ -1,5 +1,7 @@
 import { expect } from '@playwright/test';
 
+import { LONG_DOMAIN, LONG_URL, TEN_TAGS } from '../../../dev/server/data/loadStressData';
+import { MAX_INCOMING_TEXT_LENGTH } from '../../../src/constants/limits';
 import type { Scene } from '../support/scene';
 
 type SceneContext = Parameters<Scene['prepare']>[0];
@@ -135,6 +137,39 @@ export const shareScenes: Scene[] = [
     `https://example.net/${'a'.repeat(2_000)}`,
     'This link is too long',
   ),
+  {
+    name: 'share-text-too-long',
+    prepare: async ({ page, app }) => {
+      // The text exceeds the preview server's request size, so it is put in the address after the page is requested.
+      await page.addInitScript(
+        text => {
+          const url = new URL(location.href);
+          url.searchParams.set('sharedText', text);
+          history.replaceState(null, '', url);
+        },
+        'a'.repeat(MAX_INCOMING_TEXT_LENGTH + 1),
+      );
+      await app.launchConnected();
+      await expect(page.getByText('This text is too long')).toBeVisible();
+    },
+  },
+  {
+    name: 'share-stress',
+    prepare: async ({ page, app }) => {
+      await app.launchConnected({ sharedText: LONG_URL });
+      await page.getByLabel('Tags').fill(`${TEN_TAGS.join(',')},`);
+      await expect(page.getByText('日本語')).toBeAttached();
+    },
+  },
+  {
+    name: 'share-stress-result',
+    prepare: async ({ page, app, server }) => {
+      server.configure({ defaultDomain: LONG_DOMAIN });
+      await app.launchConnected({ sharedText: LONG_URL });
+      await page.getByRole('button', { name: 'Shorten' }).tap();
+      await expect(page.getByRole('button', { name: 'Copied' })).toBeVisible();
+    },
+  },
   createFailureScene('share-key-rejected', server => server.failRequests({ ...CREATE_REQUEST, status: 401 })),
   createFailureScene('share-server-error', server => server.failRequests({ ...CREATE_REQUEST, status: 500 })),
   createFailureScene('share-unreachable', server =>

@@ -128,6 +128,17 @@ export const statsScenes: Scene[] = [
     },
   },
   {
+    name: 'stats-stress-top-links',
+    prepare: async context => {
+      context.server.loadStressData();
+      await openStats(context);
+      await waitUntilLoaded(context.page);
+      await context.page
+        .getByRole('heading', { name: 'Share of visits' })
+        .evaluate(heading => heading.scrollIntoView());
+    },
+  },
+  {
     name: 'stats-offline',
     prepare: async context => {
       await openSampleStats(context);
