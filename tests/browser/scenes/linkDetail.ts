@@ -1,10 +1,7 @@
-import { expect, type Page } from '@playwright/test';
+import { expect } from '@playwright/test';
 
-import type { Scene } from '../support/scene';
-
-type SceneContext = Parameters<Scene['prepare']>[0];
-
-const getButton = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { getButton, scrollToHeading } from '../support/pageActions';
+import type { Scene, SceneContext } from '../support/scene';
 
 async function openDetail({ page, app }: SceneContext, shortCode: string) {
   await app.launchConnected({ deepLink: `app://links/${encodeURIComponent(shortCode)}` });
@@ -20,12 +17,6 @@ async function openSampleLink(context: SceneContext) {
 async function openStressLink(context: SceneContext, shortCode = 'viral') {
   context.server.loadStressData();
   await openDetail(context, shortCode);
-}
-
-function scrollToHeading(page: Page, name: string) {
-  return page
-    .getByRole('heading', { name })
-    .evaluate(heading => heading.parentElement.parentElement.scrollIntoView());
 }
 
 export const linkDetailScenes: Scene[] = [

@@ -1,13 +1,11 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Scene } from '../support/scene';
-
-type SceneContext = Parameters<Scene['prepare']>[0];
+import { getButton } from '../support/pageActions';
+import type { Scene, SceneContext } from '../support/scene';
 
 const LONG_URL = 'https://shop.example.com/collections/spring?utm_source=newsletter';
 
 const getInput = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
 async function pickDate(page: Page, label: RegExp, isoDate: string) {
   await getButton(page, label).click();

@@ -1,15 +1,9 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Scene } from '../support/scene';
-
-type SceneContext = Parameters<Scene['prepare']>[0];
+import { openStats } from '../support/pageActions';
+import type { Scene, SceneContext } from '../support/scene';
 
 const getStatsRow = (page: Page) => page.getByRole('button', { name: /Visits to missing links/ });
-
-async function openStats({ page, app }: SceneContext) {
-  await app.launchConnected();
-  await page.getByRole('tab', { name: /Stats/ }).click();
-}
 
 async function openMissingLinks(context: SceneContext) {
   await openStats(context);

@@ -1,9 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
-import type { Scene } from '../support/scene';
+import type { Scene, SceneContext } from '../support/scene';
 import { acceptPlainHttp, submitServerForm } from '../support/serverForm';
-
-type SceneContext = Parameters<Scene['prepare']>[0];
 
 const LONG_NAME = 'Marketing and communications production server';
 

@@ -2,9 +2,7 @@ import { expect } from '@playwright/test';
 
 import { LONG_DOMAIN, LONG_URL, TEN_TAGS } from '../../../dev/server/data/loadStressData';
 import { MAX_INCOMING_TEXT_LENGTH } from '../../../src/constants/limits';
-import type { Scene } from '../support/scene';
-
-type SceneContext = Parameters<Scene['prepare']>[0];
+import type { Scene, SceneContext } from '../support/scene';
 
 const sharedText = 'Great read - https://example.net/recipes/sourdough-starter';
 const CREATE_REQUEST = { method: 'POST', path: '/short-urls' };

@@ -3,16 +3,10 @@ import { expect, type Page } from '@playwright/test';
 import { formatApiDate } from '../../../src/utils/formatApiDate';
 import { getRecentRange } from '../../../src/utils/localDays';
 import { addVisitsPerDay } from '../../support/visits';
-import type { Scene } from '../support/scene';
-
-type SceneContext = Parameters<Scene['prepare']>[0];
+import { openStats, scrollToHeading } from '../support/pageActions';
+import type { Scene, SceneContext } from '../support/scene';
 
 const getChart = (page: Page) => page.getByRole('img', { name: /visits from/i });
-
-async function openStats({ page, app }: SceneContext) {
-  await app.launchConnected();
-  await page.getByRole('tab', { name: /Stats/ }).click();
-}
 
 async function waitUntilLoaded(page: Page) {
   await expect(page.getByText('Where visits come from')).toBeVisible();
@@ -29,12 +23,6 @@ async function openBusyStats(context: SceneContext) {
   context.server.addLink({ shortCode: 'launch', title: 'Product launch' });
   addVisitsPerDay(context.server, 'launch', { human: 2_900, bot: 430 });
   await openStats(context);
-}
-
-function scrollToHeading(page: Page, name: string) {
-  return page
-    .getByRole('heading', { name })
-    .evaluate(element => element.parentElement?.parentElement?.scrollIntoView());
 }
 
 export const statsScenes: Scene[] = [

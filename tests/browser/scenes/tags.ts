@@ -1,8 +1,7 @@
 import { expect } from '@playwright/test';
 
-import type { Scene } from '../support/scene';
-
-type SceneContext = Parameters<Scene['prepare']>[0];
+import { confirmDeletion } from '../support/pageActions';
+import type { Scene, SceneContext } from '../support/scene';
 
 async function openTags({ page, app }: SceneContext) {
   await app.launchConnected();
@@ -47,10 +46,7 @@ export const tagScenes: Scene[] = [
       server.configure({ keyRoles: ['AUTHORED_SHORT_URLS'] });
       await openTagSheet(context);
       await page.getByRole('button', { name: 'Delete tag' }).click();
-      await page
-        .getByRole('dialog', { name: 'Delete this tag?' })
-        .getByRole('button', { name: 'Delete' })
-        .click();
+      await confirmDeletion(page, 'Delete this tag?');
       await expect(page.getByText(/isn’t allowed to rename or delete/)).toBeVisible();
     },
   },
