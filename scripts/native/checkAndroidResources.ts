@@ -77,6 +77,16 @@ function findInvalidShortcuts(): string[] {
     .map(targetPackage => `${path}: targetPackage must be ${applicationId}, received ${targetPackage}`);
 }
 
+/** Without the `user` anchor, Android ignores a certificate authority that the user has installed. */
+function findMissingTrustAnchors(): string[] {
+  const path = `${RESOURCE_DIRECTORY}/xml/network_security_config.xml`;
+  const sources = readElements(path, 'certificates').map(element => element.getAttribute('src'));
+
+  return ['system', 'user']
+    .filter(source => !sources.includes(source))
+    .map(source => `${path}: trust-anchors must include certificates with src "${source}"`);
+}
+
 export function checkAndroidResources(): string[] {
   const syntaxErrors = listFiles(ANDROID_SOURCE_DIRECTORY, '.xml').flatMap(findXmlSyntaxErrors);
   if (syntaxErrors.length > 0) return syntaxErrors;
@@ -86,5 +96,6 @@ export function checkAndroidResources(): string[] {
     ...findUnsupportedViews(),
     ...findInvalidComponents(),
     ...findInvalidShortcuts(),
+    ...findMissingTrustAnchors(),
   ];
 }
