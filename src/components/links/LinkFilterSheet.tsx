@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DEFAULT_LINK_QUERY } from '../../constants/defaultLinkQuery';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
+import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useLinkExport } from '../../hooks/useLinkExport';
 import { selectLinkQuery } from '../../store/linkSelectors';
 import { queryChanged } from '../../store/linksSlice';
@@ -34,6 +35,7 @@ export function LinkFilterSheet({ isOpen, onClose, onSelectLinks }: LinkFilterSh
   const dispatch = useAppDispatch();
   const query = useAppSelector(selectLinkQuery);
   const isOffline = useAppSelector(selectIsOffline);
+  const isKeyboardOpen = useIsKeyboardOpen();
   const [changes, setChanges] = useState<Partial<LinkQuery>>({});
   const [isExpanded, setIsExpanded] = useState(() => isQueryFiltered({ ...query, searchTerm: '', tags: [] }));
   const { state: exportState, startExport, cancelExport } = useLinkExport(onClose);
@@ -98,7 +100,8 @@ export function LinkFilterSheet({ isOpen, onClose, onSelectLinks }: LinkFilterSh
       headerAction={<TextButton label={t('common.clear')} onPress={clearDraft} />}
       footer={
         <>
-          {isExpanded && (
+          {/* Above the keyboard of a small phone, the matching tags need this space. */}
+          {isExpanded && !isKeyboardOpen && (
             <ButtonRow>
               <Button
                 variant="secondary"
