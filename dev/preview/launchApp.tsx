@@ -3,7 +3,8 @@ import type { Root } from 'react-dom/client';
 import { App } from '../../App';
 import { ShareApp } from '../../ShareApp';
 import { createAppStore } from '../../src/store/createAppStore';
-import { createWidgetRefreshMiddleware } from '../../src/store/createWidgetRefreshMiddleware';
+import { settingsChanged } from '../../src/store/settingsSlice';
+import { createWidgetRefreshMiddleware } from '../../src/store/widgets/createWidgetRefreshMiddleware';
 import { addBrowserEffects } from './addBrowserEffects';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { connectSampleServer } from './connectSampleServer';
@@ -34,5 +35,6 @@ export async function launchApp(root: Root, parameters: LaunchParameters): Promi
       <ConfirmationDialog services={fakeServices} />
     </>,
   );
+  window.setAppLanguage = language => store.dispatch(settingsChanged({ language }));
   window.deviceServices = fakeServices;
 }

@@ -10,6 +10,8 @@ const PHONES = [
 // The browser outlines the control that a dialog focuses, which a phone does not.
 const PHONE_STYLE = '* { outline: none !important; }';
 
+const TRANSLATED_LANGUAGES = process.env.SCREENSHOT_TRANSLATIONS ? (['de', 'es'] as const) : [];
+
 test.use({ contextOptions: { reducedMotion: 'reduce' } });
 
 for (const scene of allScenes) {
@@ -29,6 +31,13 @@ for (const scene of allScenes) {
           path: `build/screenshots/${imageName}-${colorScheme}.png`,
           style: PHONE_STYLE,
         });
+      }
+
+      // Scenes find their controls by English text, so the language changes afterwards.
+      for (const language of TRANSLATED_LANGUAGES) {
+        await page.evaluate(value => window.setAppLanguage(value), language);
+        await applyColorScheme(page, 'light');
+        await page.screenshot({ path: `build/screenshots/${imageName}-${language}.png`, style: PHONE_STYLE });
       }
     });
   }
