@@ -2,7 +2,6 @@ import type { ConnectivityService } from '../../src/types/deviceServices';
 import { createEmitter } from './createEmitter';
 
 export interface FakeConnectivity extends ConnectivityService {
-  isConnected: () => boolean;
   /** Changes only what the app is told. Requests still reach the server. */
   setConnected: (isConnected: boolean) => void;
 }
@@ -16,7 +15,6 @@ export function createFakeConnectivity(isInitiallyConnected = true): FakeConnect
       listener(currentState);
       return changes.subscribe(listener);
     },
-    isConnected: () => currentState,
     setConnected: isConnected => {
       currentState = isConnected;
       changes.emit(isConnected);

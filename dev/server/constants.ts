@@ -3,7 +3,6 @@ export const DEFAULT_PORT = 8091;
 export const LOOPBACK_ADDRESS = '127.0.0.1';
 
 export const DEFAULT_VERSION = '5.1.9';
-export const PRE_5_1_VERSION = '4.6.0';
 
 export const SIGN_IN_PATH = '/sign-in';
 

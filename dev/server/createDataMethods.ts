@@ -81,7 +81,7 @@ export function createDataMethods(context: ServerContext): DataMethods {
     const { botVisitCount = 0, visitCount = botVisitCount, shortCode, domain, ...fields } = input;
     const now = settings.getNow();
     const storedDomain = toStoredDomain(domain, context);
-    const code = shortCode ?? store.generateUnusedCode(storedDomain, 5);
+    const code = shortCode ?? store.generateUnusedCode(storedDomain);
     const longUrl = `https://example.com/${code}`;
     const link = store.addLink({ domain: storedDomain, shortCode: code, longUrl, dateCreated: now });
     store.updateLink(link, toLinkChanges(fields));

@@ -1,17 +1,12 @@
-import { DEFAULT_VERSION, PRE_5_1_VERSION } from '../constants';
-import { startFakeShlinkServer, type FakeShlinkServer } from '../startFakeShlinkServer';
+import { setUpFakeServer } from '../../../tests/support/setUpFakeServer';
+import { DEFAULT_VERSION } from '../constants';
 
 // The client never sends these requests, so only this file proves that the defects it avoids are reproduced.
 
+const PRE_5_1_VERSION = '4.6.0';
 const NOW = new Date('2030-01-01T10:00:00Z');
 
-let server: FakeShlinkServer;
-
-beforeEach(async () => {
-  server = await startFakeShlinkServer({ getNow: () => NOW, resolveTitle: () => 'Page title' });
-});
-
-afterEach(() => server.close());
+const server = setUpFakeServer({ getNow: () => NOW, resolveTitle: () => 'Page title' });
 
 function sendJson(method: string, path: string, body: object) {
   const headers = { 'X-Api-Key': server.apiKey };

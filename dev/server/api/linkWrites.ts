@@ -9,8 +9,6 @@ import { parseLinkDate } from './dates';
 import { createTitleChanges, normalizeSlug, normalizeTags, serializeWrittenTags } from './normalizeInput';
 import { serializeLink } from './serializeLink';
 
-const DEFAULT_CODE_LENGTH = 5;
-
 export const longUrlSchema = z.string().trim().regex(/.+:.+/);
 
 const editSchema = z.object({
@@ -29,10 +27,7 @@ const creationSchema = editSchema.extend({
   tags: z.array(z.string()).optional(),
   maxVisits: z.number().int().nullish(),
   customSlug: z.string().nullish(),
-  pathPrefix: z.string().nullish(),
   domain: z.string().trim().nullish(),
-  findIfExists: z.boolean().nullish(),
-  shortCodeLength: z.number().int().min(4).nullish(),
 });
 
 type EditBody = z.output<typeof editSchema>;
@@ -68,16 +63,6 @@ function createWriteReply(link: StoredLink, { tags }: EditBody, context: ServerC
   });
 }
 
-/** An omitted field, an empty tag list and the default domain match every link. */
-function isEquivalentLink(link: StoredLink, expected: Partial<StoredLink>): boolean {
-  const fieldNames = ['longUrl', 'shortCode', 'domain', 'validSince', 'validUntil', 'maxVisits'] as const;
-  const { tags = [] } = expected;
-  return (
-    fieldNames.every(name => !expected[name] || expected[name].valueOf() === link[name]?.valueOf()) &&
-    (tags.length === 0 || (tags.length === link.tags.length && tags.every(tag => link.tags.includes(tag))))
-  );
-}
-
 export function createLink(request: ApiRequest, context: ServerContext): Reply {
   const { settings, store } = context;
   const body = parseBody(creationSchema, request.body);
@@ -86,25 +71,8 @@ export function createLink(request: ApiRequest, context: ServerContext): Reply {
   }
   const changes = createChanges(body, settings);
   const domain = body.domain ? toStoredDomain(body.domain, context) : null;
-  const slug =
-    typeof body.customSlug === 'string' ? normalizeSlug('customSlug', body.customSlug, settings) : undefined;
-  const prefix =
-    body.pathPrefix && hasFeature(settings, 'pathPrefix')
-      ? normalizeSlug('pathPrefix', body.pathPrefix, settings)
-      : '';
-
-  if (body.findIfExists) {
-    const expected = { ...changes, domain, shortCode: slug };
-    const existingLink = store.listLinks().find(link => isEquivalentLink(link, expected));
-    if (existingLink) {
-      return createJsonReply(serializeLink(existingLink, context));
-    }
-  }
-
-  const shortCode =
-    slug === undefined
-      ? store.generateUnusedCode(domain, body.shortCodeLength ?? DEFAULT_CODE_LENGTH, prefix)
-      : prefix + slug;
+  const slug = typeof body.customSlug === 'string' ? normalizeSlug(body.customSlug, settings) : undefined;
+  const shortCode = slug ?? store.generateUnusedCode(domain);
   if (store.findLink(domain, shortCode)) {
     throw new ProblemError(400, 'non-unique-slug', `Provided slug "${shortCode}" is already in use.`, {
       customSlug: shortCode,

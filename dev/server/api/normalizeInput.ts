@@ -25,7 +25,7 @@ export function serializeWrittenTags(tags: string[]): string[] | Record<string, 
   return hasGap ? Object.fromEntries(entries) : normalizeTags(tags);
 }
 
-export function normalizeSlug(fieldName: string, text: string, settings: ServerSettings): string {
+export function normalizeSlug(text: string, settings: ServerSettings): string {
   const hyphenatedSlug = cleanText(text).replaceAll(' ', '-');
   const slug = settings.multiSegmentSlugs
     ? hyphenatedSlug.replace(/^\/+|\/+$/g, '')
@@ -36,10 +36,10 @@ export function normalizeSlug(fieldName: string, text: string, settings: ServerS
     ? /[:?#[\]@]/
     : /[:?#[\]@!*'();&=+$,%]/;
   if (hasFeature(settings, 'reservedSlugCharacters') && reservedCharacters.test(slug)) {
-    throw isLenient ? createInternalError() : createInvalidDataError([fieldName]);
+    throw isLenient ? createInternalError() : createInvalidDataError(['customSlug']);
   }
   if (slug === '' && !isLenient) {
-    throw createInvalidDataError([fieldName]);
+    throw createInvalidDataError(['customSlug']);
   }
   return slug;
 }

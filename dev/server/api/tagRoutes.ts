@@ -2,24 +2,16 @@ import { z } from 'zod/v3';
 import { createJsonReply, NO_CONTENT_REPLY, ProblemError, type Reply } from '../http/replies';
 import type { ServerContext } from '../ServerContext';
 import type { LinkStore } from '../store/LinkStore';
-import type { Query, VisitsSummary } from '../types';
+import type { VisitsSummary } from '../types';
 import { hasFeature } from '../versionFeatures';
-import { getQueryList, getQueryValue, parseBody, type ApiRequest, type ApiRoute } from './apiRequest';
+import { getQueryList, parseBody, type ApiRequest, type ApiRoute } from './apiRequest';
 import { createPage, UNLIMITED_PAGE_SIZE } from './pagination';
-import { createLikePattern, sortRows, type SortValue } from './sqlSemantics';
 
 interface TagStats {
   tag: string;
   shortUrlsCount: number;
   visitsSummary: VisitsSummary;
 }
-
-const SORT_VALUE_GETTERS = new Map<string, (stats: TagStats) => SortValue>([
-  ['tag', stats => stats.tag],
-  ['shortUrlsCount', stats => stats.shortUrlsCount],
-  ['visits', stats => stats.visitsSummary.total],
-  ['nonBotVisits', stats => stats.visitsSummary.nonBots],
-]);
 
 const renameSchema = z.object({ oldName: z.string(), newName: z.string() });
 
@@ -39,23 +31,9 @@ function computeTagStats(store: LinkStore): TagStats[] {
   return Array.from(statsByTag.values());
 }
 
-function selectTagStats(query: Query, store: LinkStore): TagStats[] {
-  const pattern = createLikePattern(getQueryValue(query, 'searchTerm') ?? '');
-  const [fieldName = '', direction] = (getQueryValue(query, 'orderBy') ?? '').split('-');
-  const getSortValue = SORT_VALUE_GETTERS.get(fieldName);
-  const rows = store
-    .getCachedResult(['tagStats'], () => computeTagStats(store))
-    .filter(({ tag }) => pattern.test(tag));
-  return getSortValue ? sortRows(rows, getSortValue, direction === 'DESC') : rows;
-}
-
-function listTags({ query }: ApiRequest, { store }: ServerContext): Reply {
-  return createJsonReply({
-    tags: createPage(selectTagStats(query, store), query, UNLIMITED_PAGE_SIZE, stats => stats.tag),
-  });
-}
-
+/** Always sorted by name, the only order that the app requests. */
 function listTagStats({ query }: ApiRequest, { store, settings }: ServerContext): Reply {
+  const tagStats = store.getCachedResult(['tagStats'], () => computeTagStats(store));
   const serializeStats = ({ tag, shortUrlsCount, visitsSummary }: TagStats): unknown => ({
     tag,
     shortUrlsCount,
@@ -63,7 +41,7 @@ function listTagStats({ query }: ApiRequest, { store, settings }: ServerContext)
     ...(!hasFeature(settings, 'visitsCountRemoved') && { visitsCount: visitsSummary.total }),
   });
   return createJsonReply({
-    tags: createPage(selectTagStats(query, store), query, UNLIMITED_PAGE_SIZE, serializeStats),
+    tags: createPage(tagStats, query, UNLIMITED_PAGE_SIZE, serializeStats),
   });
 }
 
@@ -99,7 +77,6 @@ function deleteTags({ query }: ApiRequest, context: ServerContext): Reply {
 }
 
 export const TAG_ROUTES: ApiRoute[] = [
-  { method: 'get', path: '/tags', handle: listTags },
   { method: 'get', path: '/tags/stats', handle: listTagStats },
   { method: 'put', path: '/tags', handle: renameTag },
   { method: 'delete', path: '/tags', handle: deleteTags },

@@ -6,13 +6,7 @@ import { toUnixSecond } from '../store/toUnixSecond';
 import { createVisitRuns, type VisitBatch, type VisitRun } from '../store/visitRuns';
 import type { Query } from '../types';
 import { hasFeature } from '../versionFeatures';
-import {
-  getQueryValue,
-  getRequestedLink,
-  matchesDomainFilter,
-  type ApiRequest,
-  type ApiRoute,
-} from './apiRequest';
+import { getQueryValue, getRequestedLink, type ApiRequest, type ApiRoute } from './apiRequest';
 import { parseLenientDate } from './dates';
 import { createPage, UNLIMITED_PAGE_SIZE } from './pagination';
 import { createVisitSerializer } from './serializeVisit';
@@ -42,10 +36,8 @@ function createVisitsReply(
   });
 }
 
-function getNonOrphanBatches({ store }: ServerContext, domainFilter?: string): VisitBatch[] {
-  return store
-    .listLinks()
-    .flatMap(link => (matchesDomainFilter(link, domainFilter) ? link.visitBatches : []));
+function getNonOrphanBatches({ store }: ServerContext): VisitBatch[] {
+  return store.listLinks().flatMap(link => link.visitBatches);
 }
 
 function getOrphanBatches({ store, settings }: ServerContext): VisitBatch[] {
@@ -75,12 +67,7 @@ function listLinkVisits(request: ApiRequest, context: ServerContext): Reply {
 }
 
 function listNonOrphanVisits({ query }: ApiRequest, context: ServerContext): Reply {
-  const domain = hasFeature(context.settings, 'visitDomainFilter')
-    ? getQueryValue(query, 'domain')
-    : undefined;
-  return createVisitsReply(query, context, ['nonOrphanVisits', domain], () =>
-    getNonOrphanBatches(context, domain),
-  );
+  return createVisitsReply(query, context, ['nonOrphanVisits'], () => getNonOrphanBatches(context));
 }
 
 function listOrphanVisits({ query }: ApiRequest, context: ServerContext): Reply {

@@ -15,6 +15,7 @@ export interface StoredLink extends FakeLink {
 export type LinkChanges = Partial<Omit<StoredLink, 'id' | 'shortCode' | 'domain'>>;
 
 const MAX_CACHED_RESULT_COUNT = 500;
+const SHORT_CODE_LENGTH = 5;
 
 function getLinkKey(domain: string | null, shortCode: string): string {
   return `${domain ?? ''}/${shortCode}`;
@@ -63,9 +64,9 @@ export class LinkStore {
     return this.links.get(getLinkKey(domain, shortCode));
   }
 
-  generateUnusedCode(domain: string | null, length: number, prefix = ''): string {
-    const shortCode = prefix + generateShortCode(++this.lastId, length);
-    return this.findLink(domain, shortCode) ? this.generateUnusedCode(domain, length, prefix) : shortCode;
+  generateUnusedCode(domain: string | null): string {
+    const shortCode = generateShortCode(++this.lastId, SHORT_CODE_LENGTH);
+    return this.findLink(domain, shortCode) ? this.generateUnusedCode(domain) : shortCode;
   }
 
   addLink(fields: Pick<FakeLink, 'domain' | 'shortCode' | 'longUrl' | 'dateCreated'>): StoredLink {

@@ -1,14 +1,8 @@
-import { startFakeShlinkServer, type FakeShlinkServer } from '../startFakeShlinkServer';
+import { setUpFakeServer } from '../../../tests/support/setUpFakeServer';
 
 const NOW = new Date('2030-01-01T10:00:00Z');
 
-let server: FakeShlinkServer;
-
-beforeEach(async () => {
-  server = await startFakeShlinkServer({ getNow: () => NOW });
-});
-
-afterEach(() => server.close());
+const server = setUpFakeServer({ getNow: () => NOW });
 
 it('redirects a short URL to its long URL', async () => {
   server.addLink({ shortCode: 'sale', longUrl: 'https://shop.example.com/spring' });
