@@ -8,7 +8,7 @@ it.each<[ShlinkError, string]>([
   [{ kind: 'keyRejected' }, 'API key rejected'],
   [{ kind: 'serverError' }, 'Server error, try again'],
   [{ kind: 'slugTaken' }, 'That slug is already in use'],
-])('words %j as "%s"', (error, expectedMessage) => {
+])('translates %j as "%s"', (error, expectedMessage) => {
   expect(getErrorMessage(t, error)).toBe(expectedMessage);
 });
 

@@ -76,7 +76,7 @@ it.each([
 
 describe.each([
   { languageTag: 'de-DE', tabName: 'Länder', countryName: 'Deutschland' },
-  { languageTag: 'es-ES', tabName: 'Países', countryName: 'Alemania' },
+  { languageTag: 'es-ES', tabName: 'País', countryName: 'Alemania' },
 ])('Stats for $languageTag', ({ languageTag, tabName, countryName }) => {
   beforeEach(async () => {
     server.addVisits(server.addLink({}), { countryCode: 'DE' });

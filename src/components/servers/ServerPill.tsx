@@ -66,7 +66,7 @@ function PillButton({ server, onPress }: PillButtonProps): React.JSX.Element {
 
 const buildStyles = (palette: Palette) =>
   StyleSheet.create({
-    touchTarget: { minHeight: metrics.touchTarget, justifyContent: 'center' },
+    touchTarget: { maxWidth: '100%', minHeight: metrics.touchTarget, justifyContent: 'center' },
     pill: {
       flexDirection: 'row',
       alignItems: 'center',

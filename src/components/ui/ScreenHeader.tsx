@@ -27,11 +27,14 @@ const styles = StyleSheet.create({
   header: {
     minHeight: 56,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
-    gap: spacingScale.md,
+    alignContent: 'center',
+    columnGap: spacingScale.md,
     paddingHorizontal: metrics.screenMargin,
     paddingVertical: spacingScale.xs,
   },
-  title: { flexGrow: 1, flexShrink: 1 },
-  trailing: { maxWidth: '55%' },
+  title: { maxWidth: '100%' },
+  // The trailing control narrows, and then moves to its own line, before a one-word title would break.
+  trailing: { flexGrow: 1, flexBasis: 72, minWidth: 0, alignItems: 'flex-end' },
 });
