@@ -2,6 +2,7 @@ import { waitFor } from '@testing-library/react-native';
 
 import { setClock } from '../../tests/support/clock';
 import { createConnectedStore } from '../../tests/support/createTestStore';
+import { getNewestServerCodes } from '../../tests/support/serverState';
 import { setUpFakeServer } from '../../tests/support/setUpFakeServer';
 import { loadLink, loadLinkList, loadNextLinkPage, syncLinkCache } from './linkReadThunks';
 import { selectHasMoreLinks, selectLink, selectVisibleLinks } from './linkSelectors';
@@ -15,14 +16,6 @@ const LIST_REQUEST = { method: 'GET', path: '/short-urls' };
 
 function getVisibleCodes(store) {
   return selectVisibleLinks(store.getState()).map(link => link.shortCode);
-}
-
-function getNewestServerCodes(linkCount) {
-  return server
-    .listLinks()
-    .toReversed()
-    .slice(0, linkCount)
-    .map(link => link.shortCode);
 }
 
 async function loadFirstPage(query = {}) {
@@ -68,7 +61,7 @@ describe('paging', () => {
 
     await store.dispatch(loadNextLinkPage(signal));
 
-    expect(getVisibleCodes(store)).toEqual(getNewestServerCodes(40));
+    expect(getVisibleCodes(store)).toEqual(getNewestServerCodes(server, 40));
   });
 
   it('reloads when deletions have moved the next page past the end', async () => {
@@ -78,7 +71,7 @@ describe('paging', () => {
 
     await store.dispatch(loadNextLinkPage(signal));
 
-    expect(getVisibleCodes(store)).toEqual(getNewestServerCodes(20));
+    expect(getVisibleCodes(store)).toEqual(getNewestServerCodes(server, 20));
   });
 
   it('skips no link when a deletion and a create here leave the total unchanged', async () => {
@@ -109,7 +102,7 @@ describe('paging', () => {
 
       const visibleCodes = getVisibleCodes(store);
       expect(visibleCodes.length).toBeGreaterThan(firstPageLength);
-      expect(visibleCodes).toEqual(getNewestServerCodes(visibleCodes.length));
+      expect(visibleCodes).toEqual(getNewestServerCodes(server, visibleCodes.length));
     },
   );
 

@@ -81,8 +81,11 @@ describe.each(Object.keys(OPERATIONS))('termination during %s', operation => {
     async function relaunchAfterTermination() {
       const app = await createStoreWithTwoServers();
       app.services.stopAfterWrites(writeCount);
+      // A terminated operation never settles, so it cannot be awaited.
+      jest.useFakeTimers();
       void app.store.dispatch(OPERATIONS[operation](app));
-      await new Promise(resolve => setTimeout(resolve, 30));
+      await jest.advanceTimersByTimeAsync(1_000);
+      jest.useRealTimers();
       return createTestStore(createFakeDeviceServices({ storedEntries: app.services.storedEntries }));
     }
 

@@ -1,13 +1,13 @@
 import { createHash } from 'node:crypto';
 
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { ShareApp } from '../../ShareApp';
 import { settingsChanged } from '../../src/store/settingsSlice';
 import { terminateApp } from '../support/createTestStore';
 import { isRefreshing, pullToRefresh, renderLinkList } from '../support/linkList';
 import { relaunchApp } from '../support/renderApp';
 import { setUpFakeServer } from '../support/setUpFakeServer';
+import { renderShareSheet } from '../support/shareSheet';
 
 const server = setUpFakeServer();
 const COPIED_URL = 'https://example.net/recipes/sourdough';
@@ -16,10 +16,6 @@ const BANNER_TITLE = 'Link on your clipboard';
 async function returnToForeground({ services }, clipboardText = COPIED_URL) {
   services.clipboard.text = clipboardText;
   await act(async () => services.lifecycle.emitForeground());
-}
-
-function renderShareSheet({ services, store }) {
-  return render(<ShareApp services={services} store={store} sharedText="https://example.org/shared" />);
 }
 
 describe('the offer', () => {
@@ -128,7 +124,7 @@ describe('reading the clipboard', () => {
 
   it('does not happen when the share sheet comes to the foreground', async () => {
     const app = await renderLinkList(server);
-    renderShareSheet(app);
+    renderShareSheet(app, 'https://example.org/shared');
 
     await returnToForeground(app);
 
@@ -137,7 +133,7 @@ describe('reading the clipboard', () => {
 
   it('happens again after the share sheet has closed', async () => {
     const app = await renderLinkList(server);
-    renderShareSheet(app).unmount();
+    renderShareSheet(app, 'https://example.org/shared').unmount();
 
     await returnToForeground(app);
 

@@ -68,6 +68,14 @@ describe('acceptance: reject a bad key', () => {
     expect(getStoredCredentials(app)).toEqual([]);
   });
 
+  it('keeps what was typed', async () => {
+    await submitServerForm(await renderFreshApp(), server, { 'API key': 'wrong-key' });
+    await screen.findByText('API key rejected');
+
+    expect(screen.getByLabelText('Server URL')).toHaveDisplayValue(server.baseUrl);
+    expect(screen.getByLabelText('API key')).toHaveDisplayValue('wrong-key');
+  });
+
   it('connects after the key is corrected, without a second warning', async () => {
     await submitServerForm(await renderFreshApp(), server, { 'API key': 'wrong-key', Name: 'Homelab' });
     await screen.findByText('API key rejected');

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { startFakeShlinkServer } from '../../dev/server/startFakeShlinkServer';
-import { fillFields } from '../support/linkForm';
+import { expectFieldError, fillFields } from '../support/linkForm';
 import { renderFreshApp } from '../support/renderApp';
 import {
   addHeaderRows,
@@ -15,11 +15,6 @@ import {
 import { setUpFakeServer } from '../support/setUpFakeServer';
 
 const server = setUpFakeServer();
-
-async function expectFieldError(label: string, message: RegExp) {
-  expect(await screen.findByText(message)).toBeOnTheScreen();
-  expect(screen.getByLabelText(label)).toHaveProp('accessibilityHint', expect.stringMatching(message));
-}
 
 describe('invalid input', () => {
   it.each([
@@ -125,7 +120,7 @@ it('names the certificate as a possible cause of a failed TLS handshake', async 
   await expectFieldError('Server URL', /certificate/);
 });
 
-it('says that the phone is offline instead of blaming the address', async () => {
+it('says that the phone is offline instead of reporting an address error', async () => {
   server.failRequests({ mode: 'connectionReset' });
 
   await submitServerForm(await renderFreshApp({ isConnected: false }), server);

@@ -12,6 +12,7 @@ import { fillFields, openCreateForm, saveForm } from '../support/linkForm';
 import { renderLinkList } from '../support/linkList';
 import { answerDialog, renderConnectedApp, renderFreshApp } from '../support/renderApp';
 import { submitServerForm } from '../support/servers';
+import { waitForStartedRequests } from '../support/serverState';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 
 const server = setUpFakeServer({ multiSegmentSlugs: true });
@@ -60,6 +61,7 @@ describe.each([
     await openUrl(`${scheme}://create?url=${encodeURIComponent(LONG_URL)}`);
 
     expect(await screen.findByLabelText('Long URL')).toHaveDisplayValue(LONG_URL);
+    await waitForStartedRequests(server);
     expect(listWriteRequests(server)).toEqual([]);
   });
 });
@@ -161,7 +163,7 @@ it('shows onboarding first and the link afterwards', async () => {
 });
 
 it.each(['app://', 'app://unknown', 'app://links/%E0%A4%A', 'not a link'])(
-  'survives the malformed link "%s"',
+  'opens the next deep link after the malformed link "%s"',
   async url => {
     const app = await renderConnectedApp(server, { initialUrl: url });
 
@@ -176,6 +178,7 @@ it('ignores parameters that ask for a write', async () => {
 
   await screen.findByText('Delete link');
 
+  await waitForStartedRequests(server);
   expect(listWriteRequests(server)).toEqual([]);
 });
 

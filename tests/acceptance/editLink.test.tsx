@@ -11,6 +11,7 @@ import {
   waitUntilFormCloses,
 } from '../support/linkForm';
 import { answerDialog } from '../support/renderApp';
+import { waitForStartedRequests } from '../support/serverState';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 
 const server = setUpFakeServer({
@@ -69,6 +70,7 @@ describe('the edit form', () => {
     pressSave();
 
     expect(await screen.findByText('Choose a date in the future')).toBeOnTheScreen();
+    await waitForStartedRequests(server);
     expect(getWriteBodies(server)).toEqual([]);
   });
 
@@ -102,6 +104,7 @@ describe('the edit request', () => {
 
     await saveForm();
 
+    await waitForStartedRequests(server);
     expect(getWriteBodies(server)).toEqual([]);
   });
 
@@ -112,6 +115,7 @@ describe('the edit request', () => {
 
     await saveForm();
 
+    await waitForStartedRequests(server);
     expect(getWriteBodies(server)).toEqual([]);
   });
 
@@ -121,6 +125,15 @@ describe('the edit request', () => {
     ['a past expiry', { validUntil: new Date('2020-01-01T00:00:00Z') }],
     ['12 tags, one with a space', { tags: TWELVE_TAGS }],
     ['a limit over 1,000,000', { maxVisits: 5_000_000 }],
+    [
+      'all of these',
+      {
+        longUrl: 'mailto:a@example.com',
+        validUntil: '2020-01-01T00:00:00Z',
+        tags: TWELVE_TAGS,
+        maxVisits: 5_000_000,
+      },
+    ],
     ['a slash in its slug', { shortCode: 'docs/v2' }],
   ])('contains only a new title for a link with %s', async (_description, fields) => {
     await openEditForm(server, server.addLink(fields));

@@ -12,6 +12,7 @@ import {
   renderAppWithTwoServers,
   waitUntilServerFormCloses,
 } from '../support/servers';
+import { waitForStartedRequests } from '../support/serverState';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 
 const server = setUpFakeServer();
@@ -37,6 +38,7 @@ it('renames a server without a request while offline', async () => {
   pressSave();
 
   expect(await screen.findByLabelText('Options for Basement')).toBeOnTheScreen();
+  await waitForStartedRequests(server);
   expect(server.requests).toEqual([]);
 });
 
@@ -110,6 +112,7 @@ describe('at another origin', () => {
     pressTestAndSave();
 
     expect(await screen.findByText(/^Enter the key again/)).toBeOnTheScreen();
+    await waitForStartedRequests(otherServer);
     expect(otherServer.requests).toEqual([]);
   });
 
@@ -120,6 +123,7 @@ describe('at another origin', () => {
     pressTestAndSave();
 
     expect(await screen.findByText(/^Enter the value again/)).toBeOnTheScreen();
+    await waitForStartedRequests(otherServer);
     expect(otherServer.requests).toEqual([]);
   });
 

@@ -54,9 +54,12 @@ it('shares a dated CSV file and closes the sheet', async () => {
 it('shows its progress', async () => {
   server.addLinks(1_200);
   await renderLinkList(server);
-  server.delayRequests({ ...LIST_REQUEST, delayMs: 1_000 });
-
+  const releaseFirstBatch = server.holdRequests(LIST_REQUEST);
   exportLinks();
+  await waitFor(() => expect(getListRequests(server)).toHaveLength(1));
+  server.holdRequests(LIST_REQUEST);
+
+  releaseFirstBatch();
 
   expect(await screen.findByText('1,000 of 1,200')).toBeOnTheScreen();
 });

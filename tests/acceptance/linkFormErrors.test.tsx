@@ -1,8 +1,10 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { captureRequestTimeouts, setClock } from '../support/clock';
+import { setClock } from '../support/clock';
 import {
+  expectFieldError,
   fillFields,
+  FORM_OFFLINE_NOTICE,
   getWriteBodies,
   LONG_URL,
   openCreateForm,
@@ -10,16 +12,10 @@ import {
   pressSave,
   saveForm,
 } from '../support/linkForm';
+import { waitForStartedRequests } from '../support/serverState';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 
 const server = setUpFakeServer();
-
-const OFFLINE_MESSAGE = 'Can’t reach the server. Reconnect to save this link.';
-
-async function expectFieldError(label: string, message: string | RegExp) {
-  expect(await screen.findByText(message)).toBeOnTheScreen();
-  expect(screen.getByLabelText(label).props.accessibilityHint).toMatch(message);
-}
 
 describe('invalid input', () => {
   it.each([
@@ -42,6 +38,7 @@ describe('invalid input', () => {
     pressSave();
 
     await expectFieldError(label, message);
+    await waitForStartedRequests(server);
     expect(getWriteBodies(server)).toEqual([]);
   });
 
@@ -65,6 +62,7 @@ describe('invalid input', () => {
     pressSave();
 
     expect(await screen.findByText('Choose a date in the future')).toBeOnTheScreen();
+    await waitForStartedRequests(server);
     expect(getWriteBodies(server)).toEqual([]);
   });
 
@@ -95,7 +93,7 @@ describe('invalid input', () => {
   });
 });
 
-describe('a slug that is taken', () => {
+describe('acceptance: slug conflict', () => {
   async function submitSpringSale() {
     await openCreateForm(server);
     fillFields({ 'Long URL': LONG_URL, 'Custom slug': 'spring-sale' });
@@ -198,7 +196,7 @@ describe('without a connection', () => {
   it('disables Save and gives the reason', async () => {
     await openCreateForm(server, { isConnected: false });
 
-    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+    expect(await screen.findByText(FORM_OFFLINE_NOTICE)).toBeOnTheScreen();
     expect(screen.getByLabelText('Save')).toBeDisabled();
   });
 

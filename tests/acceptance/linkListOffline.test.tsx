@@ -6,6 +6,7 @@ import {
   getListRequests,
   getRow,
   LIST_REQUEST,
+  OFFLINE_NOTICE,
   openFilterSheet,
   pullToRefresh,
   renderLinkList,
@@ -17,7 +18,6 @@ import { relaunchApp, renderConnectedApp } from '../support/renderApp';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 
 const server = setUpFakeServer();
-const OFFLINE_MESSAGE = 'Offline – showing saved copy';
 
 // The oldest link is on the second page, so only the background sync saves it.
 beforeEach(() => {
@@ -33,7 +33,7 @@ describe('acceptance: offline', () => {
   it('shows the saved copy and the offline bar, and disables Create', async () => {
     await launchOffline();
 
-    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+    expect(await screen.findByText(OFFLINE_NOTICE)).toBeOnTheScreen();
     expect(screen.getByText('Link 24')).toBeOnTheScreen();
     expect(screen.getByLabelText('Create link')).toBeDisabled();
   });
@@ -108,15 +108,15 @@ describe('a saved server that never responds', () => {
     await launchWithoutResponse();
 
     expect(screen.getByText('Link 24')).toBeOnTheScreen();
-    expect(screen.queryByText(OFFLINE_MESSAGE)).not.toBeOnTheScreen();
+    expect(screen.queryByText(OFFLINE_NOTICE)).not.toBeOnTheScreen();
   });
 
-  it('shows the offline bar after the timeout and does not blame the key', async () => {
+  it('shows the offline bar after the timeout and does not mark the key rejected', async () => {
     const { store, expireTimeouts } = await launchWithoutResponse();
 
     expireTimeouts();
 
-    expect(await screen.findByText(OFFLINE_MESSAGE)).toBeOnTheScreen();
+    expect(await screen.findByText(OFFLINE_NOTICE)).toBeOnTheScreen();
     expect(store.getState().servers.profiles[0].status).toBe('unreachable');
   });
 });
@@ -136,13 +136,13 @@ describe('recovery', () => {
     const { services } = await renderLinkList(server);
     server.failRequests({ mode: 'connectionReset' });
     pullToRefresh();
-    await screen.findByText(OFFLINE_MESSAGE);
+    await screen.findByText(OFFLINE_NOTICE);
     server.clearFailures();
     server.addLink({ title: 'Added meanwhile' });
 
     act(() => services.lifecycle.emitForeground());
 
     expect(await screen.findByText('Added meanwhile')).toBeOnTheScreen();
-    expect(screen.queryByText(OFFLINE_MESSAGE)).not.toBeOnTheScreen();
+    expect(screen.queryByText(OFFLINE_NOTICE)).not.toBeOnTheScreen();
   });
 });

@@ -12,28 +12,21 @@ import {
   typeSearchText,
   waitForListedCodes,
 } from '../support/linkList';
+import { getNewestServerCodes } from '../support/serverState';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 
 const server = setUpFakeServer();
 const SECOND_PAGE_REQUEST = { ...LIST_REQUEST, query: { page: '2' } };
 
-function getNewestServerCodes(linkCount) {
-  return server
-    .listLinks()
-    .toReversed()
-    .slice(0, linkCount)
-    .map(link => link.shortCode);
-}
-
 describe('paging', () => {
   it('appends 20 links at the end of the list', async () => {
     server.addLinks(50);
     await renderLinkList(server);
-    expect(getListedCodes()).toEqual(getNewestServerCodes(20));
+    expect(getListedCodes()).toEqual(getNewestServerCodes(server, 20));
 
     scrollToEnd();
 
-    await waitForListedCodes(getNewestServerCodes(40));
+    await waitForListedCodes(getNewestServerCodes(server, 40));
     expect(getListRequests(server)).toMatchObject([{ query: { page: '2', itemsPerPage: '20' } }]);
   });
 
@@ -66,7 +59,7 @@ describe('paging', () => {
 
     scrollToEnd();
 
-    await waitForListedCodes(getNewestServerCodes(20));
+    await waitForListedCodes(getNewestServerCodes(server, 20));
     expect(screen.queryByText('Server error, try again')).not.toBeOnTheScreen();
   });
 
@@ -77,7 +70,7 @@ describe('paging', () => {
     pullToRefresh();
     scrollToEnd();
 
-    await waitForListedCodes(getNewestServerCodes(40));
+    await waitForListedCodes(getNewestServerCodes(server, 40));
   });
 
   it('loads the remaining links when every loaded one has been deleted', async () => {
@@ -114,7 +107,7 @@ describe('rows that render again', () => {
   it('are none when a page is appended', async () => {
     const titles = await findRenderedRows(async () => {
       scrollToEnd();
-      await waitForListedCodes(getNewestServerCodes(40));
+      await waitForListedCodes(getNewestServerCodes(server, 40));
     });
 
     expect(titles).toEqual([]);

@@ -11,6 +11,7 @@ import {
   runRowAction,
 } from '../support/linkList';
 import { answerDialog, renderConnectedApp } from '../support/renderApp';
+import { waitForStartedRequests } from '../support/serverState';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 
 const server = setUpFakeServer();
@@ -81,8 +82,8 @@ describe('a row', () => {
     expect(screen.getByLabelText('1 visit')).toBeOnTheScreen();
   });
 
-  it('shows the long URL of a link without a title', async () => {
-    server.addLink({ longUrl: 'https://example.org/blog/post', title: null });
+  it.each([null, ''])('shows the long URL of a link with the title %j', async title => {
+    server.addLink({ longUrl: 'https://example.org/blog/post', title });
 
     await renderLinkList(server);
 
@@ -100,6 +101,15 @@ describe('a row', () => {
 
     expect(await screen.findByText('Link copied')).toBeOnTheScreen();
     expect(services.clipboard.text).toBe('https://s.example.com/sale');
+  });
+
+  it('confirms a copy with one haptic impact', async () => {
+    server.addLink(SALE);
+    const { services } = await renderLinkList(server);
+
+    runRowAction('Spring sale', 'copy');
+
+    expect(services.haptics.impactCount).toBe(1);
   });
 
   it('opens the detail of the link on its own domain', async () => {
@@ -140,6 +150,7 @@ describe('deleting from the list', () => {
     runRowAction('Spring sale', 'delete');
     await answerDialog(app, false);
 
+    await waitForStartedRequests(server);
     expect(server.requests).toEqual([]);
   });
 

@@ -10,10 +10,10 @@ import {
   searchLinks,
 } from '../support/linkList';
 import { answerDialog } from '../support/renderApp';
+import { waitForStartedRequests } from '../support/serverState';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 
 const server = setUpFakeServer();
-const itOnAndroid = Platform.OS === 'android' ? it : it.skip;
 
 beforeEach(() => {
   server.addLinks(3);
@@ -74,15 +74,17 @@ describe('selecting', () => {
     expect(screen.getByLabelText('Create link')).toBeOnTheScreen();
   });
 
-  itOnAndroid('ends with the back button', async () => {
-    const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
-    await selectTwoLinks();
-    const [, handleBackPress] = addListenerSpy.mock.lastCall;
+  if (Platform.OS === 'android') {
+    it('ends with the back button', async () => {
+      const addListenerSpy = jest.spyOn(BackHandler, 'addEventListener');
+      await selectTwoLinks();
+      const [, handleBackPress] = addListenerSpy.mock.lastCall;
 
-    act(() => void expect(handleBackPress()).toBe(true));
+      act(() => void expect(handleBackPress()).toBe(true));
 
-    expect(screen.queryByText('2 selected')).not.toBeOnTheScreen();
-  });
+      expect(screen.queryByText('2 selected')).not.toBeOnTheScreen();
+    });
+  }
 
   it('disables the actions while offline', async () => {
     const { services } = await selectTwoLinks();
@@ -111,6 +113,7 @@ describe('deleting the selected links', () => {
     fireEvent.press(screen.getByText('Delete'));
     await answerDialog(app, false);
 
+    await waitForStartedRequests(server);
     expect(server.requests).toEqual([]);
   });
 

@@ -3,6 +3,7 @@ import { Platform, StatusBar } from 'react-native';
 
 import { selectSettings } from '../../src/store/settingsSlice';
 import { palettes } from '../../src/styles/palette';
+import { OFFLINE_NOTICE } from '../support/linkList';
 import { relaunchApp, renderConnectedApp } from '../support/renderApp';
 import { openSettings } from '../support/servers';
 import { setUpFakeServer } from '../support/setUpFakeServer';
@@ -103,7 +104,7 @@ it('shows the app version', async () => {
 it('shows no offline bar, because it has no saved copy', async () => {
   await renderSettings({ isConnected: false });
 
-  expect(screen.queryByText('Offline – showing saved copy')).not.toBeOnTheScreen();
+  expect(screen.queryByText(OFFLINE_NOTICE)).not.toBeOnTheScreen();
 });
 
 describe('a setting that the storage refused', () => {

@@ -1,6 +1,5 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
-import { App } from '../../App';
 import { createFakeDeviceServices } from '../../dev/fakes/createFakeDeviceServices';
 import { createAppStore } from '../../src/store/createAppStore';
 import { createConnectedStore, createTestStore, terminateApp } from '../support/createTestStore';
@@ -31,7 +30,7 @@ it('does not show onboarding while a slow read is pending', async () => {
   const services = await createUsedDevice();
   services.keyValueStorage.readDelayMs = 50;
 
-  render(<App services={services} store={createAppStore(services)} />);
+  await renderApp({ services, store: createAppStore(services), actions: [] });
 
   expect(screen.queryByText('Connect your server')).not.toBeOnTheScreen();
   expect(await findServerPill('Homelab')).toBeOnTheScreen();

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { setClock } from '../support/clock';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 import { openTab, renderStatsTab } from '../support/statsScreen';
 import { getDaysAgo, listVisitRequests } from '../support/visits';
@@ -9,6 +10,8 @@ const server = setUpFakeServer();
 const WINDOWS_FIREFOX = 'Mozilla/5.0 (Windows NT 10.0; Win64; x64; rv:128.0) Gecko/20100101 Firefox/128.0';
 
 beforeEach(() => {
+  // The loader times its requests with `Date`, so a fixed clock also fixes how much it downloads.
+  setClock(new Date(2030, 0, 30, 12));
   server.addLink({ shortCode: 'sale', title: 'Sale' });
 });
 

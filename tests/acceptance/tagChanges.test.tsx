@@ -13,6 +13,7 @@ import {
 } from '../support/manageTags';
 import { answerDialog } from '../support/renderApp';
 import { getProfiles } from '../support/servers';
+import { waitForStartedRequests } from '../support/serverState';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 
 const FORBIDDEN_MESSAGE = /This API key isn’t allowed to rename or delete tags/;
@@ -97,6 +98,7 @@ describe('renaming a tag', () => {
 
     await saveForm();
 
+    await waitForStartedRequests(server);
     expect(getTagWrites()).toEqual([]);
   });
 
@@ -209,6 +211,7 @@ describe('deleting a tag', () => {
     chooseTagAction('promo', 'Delete tag');
     await answerDialog(app, false);
 
+    await waitForStartedRequests(server);
     expect(getTagWrites()).toEqual([]);
   });
 

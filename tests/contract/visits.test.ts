@@ -23,14 +23,14 @@ describeContract('visits', fixture => {
   });
 
   it("are added to the server's totals", async () => {
-    const before = await fixture.client.getVisitTotals();
+    const totalsBefore = await fixture.client.getVisitTotals();
 
     await createVisitedLink();
 
     // Other visitors of a real server can add to the totals meanwhile.
-    const after = await fixture.client.getVisitTotals();
-    expect(after.human).toBeGreaterThan(before.human);
-    expect(after.bot).toBeGreaterThan(before.bot);
+    const totalsAfter = await fixture.client.getVisitTotals();
+    expect(totalsAfter.human).toBeGreaterThan(totalsBefore.human);
+    expect(totalsAfter.bot).toBeGreaterThan(totalsBefore.bot);
   });
 
   it('are listed newest first', async () => {

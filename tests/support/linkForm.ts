@@ -33,6 +33,11 @@ export function fillFields(valuesByLabel: Record<string, string>) {
   }
 }
 
+export async function expectFieldError(label: string, message: string | RegExp) {
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+  expect(screen.getByLabelText(label).props.accessibilityHint).toMatch(message);
+}
+
 export function pickDate(label: 'Valid until' | 'Valid from', isoDate: string) {
   fireEvent.press(screen.getByText(label));
   fillFields({ 'Date and time': isoDate });

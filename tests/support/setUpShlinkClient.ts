@@ -1,9 +1,9 @@
 import type { FakeShlinkServer } from '../../dev/server/startFakeShlinkServer';
-import { createShlinkClient } from '../../src/services/shlink/createShlinkClient';
 import { ShlinkRequestError } from '../../src/services/shlink/ShlinkRequestError';
 import type { ShlinkError } from '../../src/types/errors';
 import type { ShlinkClient } from '../../src/types/shlinkClient';
 import { setUpFakeServer } from './setUpFakeServer';
+import { createServerClient } from './visits';
 
 export interface ShlinkClientFixture {
   server: FakeShlinkServer;
@@ -17,10 +17,7 @@ export function setUpShlinkClient(options?: Parameters<typeof setUpFakeServer>[0
   return {
     server,
     get client() {
-      return createShlinkClient({
-        baseUrl: server.baseUrl,
-        credentials: { apiKey: server.apiKey, customHeaders: {} },
-      });
+      return createServerClient(server);
     },
   };
 }

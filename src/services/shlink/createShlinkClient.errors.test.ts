@@ -54,10 +54,26 @@ describe.each(FAILURES)('when the server fails with %j', (failure, expectedError
       .listLinks(FIRST_PAGE)
       .catch((reason: unknown) => reason);
 
-    const errorDump = inspect(error, { depth: null, showHidden: true });
+    const errorDump = inspect(error, {
+      depth: null,
+      maxArrayLength: null,
+      maxStringLength: null,
+      showHidden: true,
+    });
     expect(errorDump).toContain('ShlinkRequestError');
     expect(errorDump).not.toMatch(new RegExp(`${apiKey}|proxy-secret`));
   });
+});
+
+it('does not take status 200 with a JSON body as a confirmed deletion', async () => {
+  fixture.server.failNextRequest({
+    method: 'DELETE',
+    status: 200,
+    type: 'none',
+    extras: { deletedVisits: 3 },
+  });
+
+  expect(await getRequestError(fixture.client.deleteLink(SALE))).toEqual({ kind: 'invalidResponse' });
 });
 
 describe('problem types', () => {

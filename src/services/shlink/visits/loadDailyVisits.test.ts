@@ -1,5 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 
+import { setClock } from '../../../../tests/support/clock';
 import { setUpFakeServer } from '../../../../tests/support/setUpFakeServer';
 import {
   addVisitsPerDay,
@@ -18,6 +19,8 @@ const now = new Date(2030, 0, 30, 12);
 const server = setUpFakeServer({ getNow: () => now });
 
 beforeEach(() => {
+  // The loader times its requests with `Date`, so a fixed clock also fixes how much it downloads.
+  setClock(now);
   server.addLink(LINK);
 });
 
