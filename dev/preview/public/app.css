@@ -49,8 +49,11 @@ svg text,
   max-width: 100%;
 }
 
-/* A native stack header insets the buttons beside its title. The back arrow has its own margin. */
-div:has(+ div[style*='max-width'] > h1) > :not(:has(img)) {
+/*
+ * A native stack header insets the buttons beside its title. The back arrow has its own margin.
+ * A [style] selector inside :has() would restyle the whole page whenever a row's style changes.
+ */
+div:first-child:nth-last-child(3):has(+ div > h1:only-child) > [role='button']:not(:has(img)) {
   margin-left: 16px;
 }
 
