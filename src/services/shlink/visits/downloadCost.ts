@@ -11,22 +11,25 @@ const REQUESTS_PER_COUNTED_DAY = 2;
 /** A download uses far more data than counting, so it must save a noticeable time. */
 const MIN_SAVED_MS = 250;
 
+/** About 20 MB without compression. A fast connection can still be a metered one. */
+const MAX_DOWNLOAD_PAGE_COUNT = 40;
+
 /** Leaves a margin for a connection that slows down. */
 const MAX_CONCURRENT_PAGES_MS = (REQUEST_TIMEOUT_MS * 2) / 3;
 
-export interface RemainingWork {
+interface RemainingWork {
   /** The pages that downloading would request. */
   pageCount: number;
   /** The days that counting would request. */
   dayCount: number;
 }
 
-export interface RequestDurations {
+interface RequestDurations {
   pageMs: number;
   countMs: number;
 }
 
-export interface LoadPlan {
+interface LoadPlan {
   shouldDownload: boolean;
   /** The day totals that were requested for the decision. Counting does not request them again. */
   totalsByDay: ReadonlyMap<string, number>;
@@ -42,12 +45,14 @@ function arePagesWithinTimeout(pageCount: number, latencyMs: number, transferMs:
   return estimateDurationMs(concurrentCount, latencyMs, transferMs) <= MAX_CONCURRENT_PAGES_MS;
 }
 
-export function isDownloadFaster(work: RemainingWork, { pageMs, countMs }: RequestDurations): boolean {
+export function isDownloadPreferable(work: RemainingWork, { pageMs, countMs }: RequestDurations): boolean {
   const transferMs = Math.max(pageMs - countMs, 0);
   const downloadingMs = estimateDurationMs(work.pageCount, countMs, transferMs);
   const countingMs = estimateDurationMs(work.dayCount * REQUESTS_PER_COUNTED_DAY, countMs, 0);
   return (
-    countingMs - downloadingMs >= MIN_SAVED_MS && arePagesWithinTimeout(work.pageCount, countMs, transferMs)
+    work.pageCount <= MAX_DOWNLOAD_PAGE_COUNT &&
+    countingMs - downloadingMs >= MIN_SAVED_MS &&
+    arePagesWithinTimeout(work.pageCount, countMs, transferMs)
   );
 }
 
@@ -76,7 +81,7 @@ export async function planRemainingLoad(
   // The others may include opening a connection, which would overstate the cost of counting.
   const countMs = Math.min(pageMs, ...counts.map(({ durationMs }) => durationMs));
   return {
-    shouldDownload: isDownloadFaster({ pageCount, dayCount: days.length }, { pageMs, countMs }),
+    shouldDownload: isDownloadPreferable({ pageCount, dayCount: days.length }, { pageMs, countMs }),
     totalsByDay: new Map(counts.map(({ day, total }) => [day, total])),
   };
 }
