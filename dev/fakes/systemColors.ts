@@ -1,6 +1,6 @@
 import type { ColorScheme } from '../../src/types/settings';
 
-export interface SystemColors {
+interface SystemColors {
   backdrop: string;
   dialog: string;
   text: string;

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react';
 
-export interface AbortableTask {
+interface AbortableTask {
   /** Runs `task` unless an earlier one is still running and has not been aborted. */
   runTask: (task: (signal: AbortSignal) => Promise<void>) => Promise<void>;
   abortTask: () => void;

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeviceServices } from '../contexts/DeviceServicesContext';
 import { useToast } from '../contexts/ToastContext';
-import type { Progress } from '../services/shlink/listAllLinks';
 import { runBulkOperation, type BulkOperation, type BulkOutcome } from '../store/linkBulkThunks';
+import type { Progress } from '../types/progress';
 import { useAbortableTask } from './useAbortableTask';
 import { useAppDispatch } from './useAppStore';
 import type { LinkSelection } from './useLinkSelection';

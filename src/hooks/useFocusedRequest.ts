@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 
+import { CANCELLED } from '../constants/results';
 import type { AppThunk } from '../store/types';
 import type { Result } from '../types/errors';
 import { useRequest, type RequestState, type RequestThunkFactory } from './useRequest';
 
 function skipRequest(): AppThunk<Promise<Result<never>>> {
-  return () => Promise.resolve({ ok: false, error: { kind: 'cancelled' } });
+  return () => Promise.resolve(CANCELLED);
 }
 
 /**

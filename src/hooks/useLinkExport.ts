@@ -1,21 +1,21 @@
-import { format } from 'date-fns/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDeviceServices } from '../contexts/DeviceServicesContext';
 import { getErrorMessage } from '../localization/getErrorMessage';
-import type { Progress } from '../services/shlink/listAllLinks';
-import { downloadAllLinks } from '../store/linkBulkThunks';
+import { downloadAllLinks } from '../store/linkExportThunks';
 import type { LinkQuery, ShortLink } from '../types/links';
+import type { Progress } from '../types/progress';
 import { formatLinksCsv } from '../utils/formatLinksCsv';
+import { getLocalDay } from '../utils/localDays';
 import { useAbortableTask } from './useAbortableTask';
 import { useAppDispatch } from './useAppStore';
 
-export type LinkExportState =
+type LinkExportState =
   /** `progress` is `null` until the server has reported the total. */
   { phase: 'running'; progress: Progress | null } | { phase: 'failed'; message: string };
 
-export interface LinkExport {
+interface LinkExport {
   /** `null` before the first export. */
   state: LinkExportState | null;
   startExport: (query: LinkQuery) => void;
@@ -32,7 +32,7 @@ export function useLinkExport(onShared: () => void): LinkExport {
 
   async function shareLinks(links: ShortLink[]): Promise<void> {
     const file = {
-      fileName: `links-${format(new Date(), 'yyyy-MM-dd')}.csv`,
+      fileName: `links-${getLocalDay(new Date())}.csv`,
       mimeType: 'text/csv',
       content: formatLinksCsv(links),
     };

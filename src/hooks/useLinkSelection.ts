@@ -26,7 +26,13 @@ export function useLinkSelection(links: ShortLink[]): LinkSelection {
   const toggleLink = useCallback((link: ShortLink) => {
     setSelectedKeys(previousKeys => {
       const keys = new Set(previousKeys);
-      return keys.delete(getLinkKey(link)) ? keys : keys.add(getLinkKey(link));
+      const key = getLinkKey(link);
+      if (keys.has(key)) {
+        keys.delete(key);
+      } else {
+        keys.add(key);
+      }
+      return keys;
     });
   }, []);
 

@@ -1,11 +1,8 @@
 import { useState } from 'react';
 
-import { selectSavedTags } from '../store/linkSelectors';
-import { loadTags } from '../store/tagThunks';
 import type { ShlinkError } from '../types/errors';
 import type { TagSummary } from '../types/links';
-import { useAppSelector } from './useAppStore';
-import { useRequest } from './useRequest';
+import { useServerTags } from './useServerTags';
 
 export interface ManagedTags {
   /** The server's tags, or the saved copy's until the server has answered. */
@@ -18,12 +15,11 @@ export interface ManagedTags {
 }
 
 export function useManagedTags(): ManagedTags {
-  const { data, error, isLoading } = useRequest(loadTags);
+  const { tags: loadedTags, data, error, isLoading } = useServerTags();
   const [list, setList] = useState({ response: data, tags: data });
   if (list.response !== data) {
     setList({ response: data, tags: data });
   }
-  const tags = useAppSelector(state => list.tags ?? selectSavedTags(state));
 
   function replaceTag(oldName: string, newName: string | null): void {
     setList(previous => ({
@@ -35,5 +31,5 @@ export function useManagedTags(): ManagedTags {
     }));
   }
 
-  return { tags, isSavedCopy: data === undefined, isLoading, error, replaceTag };
+  return { tags: list.tags ?? loadedTags, isSavedCopy: data === undefined, isLoading, error, replaceTag };
 }

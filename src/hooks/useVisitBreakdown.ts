@@ -50,21 +50,21 @@ export function useVisitBreakdown({
   const firstPageRequest = useFocusedRequest(isCurrent || isSeriesLoading ? null : loadFirstPage);
 
   const loadFurtherPages = useMemo<RequestThunkFactory<void> | null>(() => {
+    if (!extensionBase) {
+      return null;
+    }
     function storePage(extendedBreakdown: VisitBreakdown, fraction: number): void {
       storeBreakdown(extendedBreakdown);
       setProgress(fraction);
     }
-    return (
-      extensionBase &&
-      (signal =>
-        runServerRequest(
-          async client => {
-            storeBreakdown(await extendVisitBreakdown({ client, scope }, extensionBase, storePage));
-            setExtension(null);
-          },
-          { signal, isSlowQuery: true },
-        ))
-    );
+    return signal =>
+      runServerRequest(
+        async client => {
+          storeBreakdown(await extendVisitBreakdown({ client, scope }, extensionBase, storePage));
+          setExtension(null);
+        },
+        { signal, isSlowQuery: true },
+      );
   }, [scope, extensionBase, storeBreakdown]);
   const extensionRequest = useFocusedRequest(loadFurtherPages);
 

@@ -5,14 +5,14 @@ import { MissingLinksSkeleton } from '../components/missingLinks/MissingLinksSke
 import { ConnectionNotice } from '../components/servers/ConnectionNotice';
 import { RequestErrorState } from '../components/servers/RequestErrorState';
 import { useAppSelector } from '../hooks/useAppStore';
-import { useServerRequest } from '../hooks/useServerRequest';
-import { downloadMissingLinkVisits } from '../services/shlink/visits/missingLinkVisits';
+import { useRequest } from '../hooks/useRequest';
+import { loadMissingLinkVisits } from '../store/missingLinkThunks';
 import { selectActiveServer } from '../store/serversSlice';
 
 export function MissingLinksScreen(): React.JSX.Element {
   const { t } = useTranslation();
   const server = useAppSelector(selectActiveServer);
-  const { data, error, isLoading } = useServerRequest(downloadMissingLinkVisits, { isSlowQuery: true });
+  const { data, error, isLoading } = useRequest(loadMissingLinkVisits);
 
   if (!data || !server) {
     return error ? <RequestErrorState error={error} /> : <MissingLinksSkeleton />;

@@ -15,7 +15,7 @@ export interface RequestRecord {
 export interface ActiveConnection {
   getClient: (server: ServerProfile) => Promise<ShlinkClient>;
   recordRequest: () => RequestRecord;
-  /** Aborts every pending request and forgets the credentials. */
+  /** Aborts every pending request and discards the client with its credentials. */
   close: () => void;
 }
 

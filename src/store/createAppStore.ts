@@ -2,12 +2,12 @@ import { configureStore, type Middleware, type Store } from '@reduxjs/toolkit';
 
 import type { DeviceServices } from '../types/deviceServices';
 import { createActiveConnection } from './createActiveConnection';
-import { createSharedDocumentMiddleware } from './createSharedDocumentMiddleware';
-import { createSharedDocumentWriter } from './createSharedDocumentWriter';
 import { createPersistence } from './persistence/createPersistence';
 import { networkChanged, sessionReducer } from './sessionSlice';
 import { restoreStoredState } from './startupThunks';
 import type { AppDispatch, RootState, ThunkDependencies } from './types';
+import { createSharedDocumentMiddleware } from './widgets/createSharedDocumentMiddleware';
+import { createSharedDocumentWriter } from './widgets/createSharedDocumentWriter';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 

@@ -1,13 +1,10 @@
-import { listAllLinks, type Progress } from '../services/shlink/listAllLinks';
-import { planLinkSearch } from '../services/shlink/planLinkSearch';
 import type { Result, ShlinkError } from '../types/errors';
-import type { LinkQuery, ShortLink } from '../types/links';
+import type { ShortLink } from '../types/links';
+import type { TaskOptions } from '../types/progress';
 import { parseTags, type TagsErrorCode } from '../utils/parseTags';
 import { bulkOperationFinished, bulkOperationStarted } from './activityActions';
 import { loadLink } from './linkReadThunks';
 import { deleteLink, updateLink } from './linkWriteThunks';
-import { runServerRequest } from './runServerRequest';
-import { selectActiveServer } from './serversSlice';
 import type { AppThunk } from './types';
 
 export type BulkOperation = { kind: 'delete' } | { kind: 'tag'; tags: string[] };
@@ -17,11 +14,6 @@ export type BulkError = ShlinkError | { kind: 'invalidTags'; code: TagsErrorCode
 export interface BulkOutcome {
   succeededLinks: ShortLink[];
   failures: { link: ShortLink; error: BulkError }[];
-}
-
-interface BulkOptions {
-  signal: AbortSignal;
-  onProgress: (progress: Progress) => void;
 }
 
 /** Every later request would fail in the same way, each possibly after a full timeout. */
@@ -39,7 +31,7 @@ const FATAL_ERROR_KINDS: BulkError['kind'][] = [
 export function runBulkOperation(
   operation: BulkOperation,
   links: ShortLink[],
-  { signal, onProgress }: BulkOptions,
+  { signal, onProgress }: TaskOptions,
 ): AppThunk<Promise<BulkOutcome>> {
   return async dispatch => {
     const outcome: BulkOutcome = { succeededLinks: [], failures: [] };
@@ -69,23 +61,6 @@ export function runBulkOperation(
     }
     dispatch(bulkOperationFinished());
     return outcome;
-  };
-}
-
-/** Downloads every link of `query` without adding it to the saved copy. */
-export function downloadAllLinks(
-  query: LinkQuery,
-  { signal, onProgress }: BulkOptions,
-): AppThunk<Promise<Result<ShortLink[]>>> {
-  return async (dispatch, getState) => {
-    const server = selectActiveServer(getState());
-    if (!server) {
-      return { ok: false, error: { kind: 'cancelled' } };
-    }
-    const search = planLinkSearch(query, server);
-    return dispatch(
-      runServerRequest(client => listAllLinks(client, search, onProgress), { signal, isSlowQuery: true }),
-    );
   };
 }
 

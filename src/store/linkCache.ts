@@ -4,7 +4,11 @@ import type { ShortLink } from '../types/links';
 import { findOldestLink } from '../utils/findOldestLink';
 import { getLinkKey } from '../utils/getLinkKey';
 import { compareLinks, matchesQuery } from '../utils/linkQuery';
-import type { CompletedScan, LinksState } from './linksSlice';
+import type { CompletedScan, LinkList, LinksState } from './linksSlice';
+
+export function hasMoreRows({ endOffset, totalRowCount }: LinkList | CompletedScan): boolean {
+  return endOffset < totalRowCount;
+}
 
 /** The links before the current action. Reading them through `state` would create a proxy for each. */
 export function getOriginalEntities(state: LinksState): Readonly<Record<string, ShortLink>> {
@@ -38,7 +42,7 @@ export function removeLinks(state: LinksState, keys: string[]): void {
 /** Removes the links that `scan`, an unfiltered scan from the newest link on, would contain if they existed. */
 export function removeLinksDeletedElsewhere(state: LinksState, scan: CompletedScan): void {
   const existingKeys = new Set([...scan.links.map(getLinkKey), ...(scan.concurrentKeys ?? [])]);
-  const isComplete = scan.endOffset >= scan.totalRowCount;
+  const isComplete = !hasMoreRows(scan);
   const oldestLink = findOldestLink(scan.links);
   const deletedKeys = Object.entries(getOriginalEntities(state))
     .filter(([key]) => !existingKeys.has(key))
@@ -67,14 +71,14 @@ export function updateListMembership(state: LinksState, link: ShortLink, nowMs: 
   );
   if (index !== -1) {
     list.keys.splice(index, 0, linkKey);
-  } else if (list.endOffset >= list.totalRowCount) {
+  } else if (!hasMoreRows(list)) {
     list.keys.push(linkKey);
   }
 }
 
 /** Whether replacing the saved copy with the loaded rows would remove the rows that the user is viewing. */
 export function isListBehindViewport({ list, viewedSavedRowCount }: LinksState): boolean {
-  return list !== null && list.endOffset < list.totalRowCount && list.keys.length < viewedSavedRowCount;
+  return list !== null && hasMoreRows(list) && list.keys.length < viewedSavedRowCount;
 }
 
 function areLinksEqual(first: ShortLink, second: ShortLink): boolean {

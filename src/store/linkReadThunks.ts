@@ -1,5 +1,6 @@
 import { DEFAULT_LINK_QUERY } from '../constants/defaultLinkQuery';
 import { MAX_CACHED_LINK_COUNT } from '../constants/limits';
+import { CANCELLED } from '../constants/results';
 import { LINK_CACHE_SYNC_INTERVAL_MS } from '../constants/timeouts';
 import { planLinkSearch } from '../services/shlink/planLinkSearch';
 import { scanLinks, type LinkScan } from '../services/shlink/scanLinks';
@@ -17,12 +18,8 @@ import {
   type CompletedScan,
   type LinkList,
 } from './linksSlice';
-import {
-  CANCELLED,
-  runServerRequest,
-  type ServerRequest,
-  type ServerRequestOptions,
-} from './runServerRequest';
+import { runLinkRead } from './runLinkRead';
+import type { ServerRequestOptions } from './runServerRequest';
 import { selectActiveServer } from './serversSlice';
 import type { AppThunk } from './types';
 
@@ -31,20 +28,6 @@ interface ScanRequest extends ServerRequestOptions {
   startOffset: number;
   /** The scan covers at least one page, and ends on the first page boundary from this offset on. */
   minimumEndOffset: number;
-}
-
-/** Repeats `request` if a write was confirmed meanwhile, so that its response cannot undo that write. */
-export function runLinkRead<Value>(
-  request: ServerRequest<Value>,
-  options: ServerRequestOptions,
-): AppThunk<Promise<Result<Value>>> {
-  return async (dispatch, getState) => {
-    const { writeCount } = getState().links;
-    const result = await dispatch(runServerRequest(request, options));
-    const hasLinkData = result.ok || result.error.kind === 'linkNotFound';
-    const isStale = hasLinkData && writeCount !== getState().links.writeCount;
-    return isStale ? dispatch(runLinkRead(request, options)) : result;
-  };
 }
 
 /** Loads the current query from its first row. It reloads every loaded row, which keeps the scroll position. */
@@ -90,7 +73,7 @@ export function loadNextLinkPage(signal: AbortSignal): AppThunk<Promise<Result<L
     }
     // Shlink answers 500 when deletions have moved the page past the end.
     const hasListShifted = result.ok
-      ? currentList.writeCount !== writeCount || !continuesList(currentList, result.value)
+      ? currentList.writeCount !== writeCount || !isListContinuation(currentList, result.value)
       : result.error.kind === 'serverError';
     if (hasListShifted) {
       return dispatch(loadLinkList(signal, minimumEndOffset));
@@ -177,7 +160,7 @@ function requestScan({
 }
 
 /** A changed total or a repeated link means that rows moved between the pages, so some would be skipped. */
-function continuesList(list: LinkList, scan: LinkScan): boolean {
+function isListContinuation(list: LinkList, scan: LinkScan): boolean {
   const loadedKeys = new Set(list.keys);
   return (
     scan.totalRowCount === list.totalRowCount && !scan.links.some(link => loadedKeys.has(getLinkKey(link)))

@@ -3,7 +3,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import type { LinkIdentifier, LinkQuery, ShortLink, TagSummary } from '../types/links';
 import { getLinkKey } from '../utils/getLinkKey';
 import { matchesQuery, sortLinks } from '../utils/linkQuery';
-import { isListBehindViewport } from './linkCache';
+import { hasMoreRows, isListBehindViewport } from './linkCache';
 import { selectIsOffline } from './serversSlice';
 import { selectSyncCount } from './sessionSlice';
 import type { RootState } from './types';
@@ -28,7 +28,7 @@ export const selectHasSavedLinks = createSelector(
 
 export function selectHasMoreLinks(state: RootState): boolean {
   const { list } = state.links;
-  return list !== null && list.endOffset < list.totalRowCount && !selectIsOffline(state);
+  return list !== null && hasMoreRows(list) && !selectIsOffline(state);
 }
 
 export function selectIsListBehindViewport(state: RootState): boolean {

@@ -1,3 +1,4 @@
+import { SUCCEEDED } from '../constants/results';
 import { recoverCreatedLink } from '../services/shlink/recoverCreatedLink';
 import type { Result, ShlinkError } from '../types/errors';
 import type { LinkChanges, LinkDraft, LinkIdentifier, ShortLink } from '../types/links';
@@ -15,8 +16,6 @@ import {
 import { runServerRequest } from './runServerRequest';
 import type { AppThunk } from './types';
 
-const DELETED = { ok: true, value: undefined } as const;
-
 /**
  * Repeating a draft whose first attempt was inconclusive returns that attempt's link, if it exists.
  * Only the same `formId` may change that link: another form's different fields mean a second link.
@@ -25,7 +24,7 @@ export function createLink(draft: LinkDraft, formId?: string): AppThunk<Promise<
   return async (dispatch, getState) => {
     const draftKey = JSON.stringify([draft.longUrl, draft.domain ?? null, draft.customSlug ?? null]);
     const earlierAttempt = getState().links.unconfirmedCreates[draftKey];
-    const attempt = earlierAttempt ?? { ...describeAttempt(getState().links, draft), formId };
+    const attempt = earlierAttempt ?? { ...createAttemptRecord(getState().links, draft), formId };
     const recovery = { ...attempt, canUpdateLink: attempt.formId === formId };
 
     const result = await dispatch(
@@ -66,13 +65,13 @@ export function deleteLink({ domain, shortCode }: LinkIdentifier): AppThunk<Prom
     const result = await dispatch(runServerRequest(client => client.deleteLink(link)));
     if (result.ok || result.error.kind === 'linkNotFound') {
       dispatch(linkRemoved(link));
-      return DELETED;
+      return SUCCEEDED;
     }
     if (!isVerifiable(result.error)) {
       return result;
     }
     const lookup = await dispatch(loadLink(link));
-    return !lookup.ok && lookup.error.kind === 'linkNotFound' ? DELETED : result;
+    return !lookup.ok && lookup.error.kind === 'linkNotFound' ? SUCCEEDED : result;
   };
 }
 
@@ -81,7 +80,7 @@ function isVerifiable(error: ShlinkError): boolean {
   return isInconclusiveError(error) && error.kind !== 'unreachable';
 }
 
-function describeAttempt({ entities }: LinksState, { longUrl }: LinkDraft): UnconfirmedCreate {
+function createAttemptRecord({ entities }: LinksState, { longUrl }: LinkDraft): UnconfirmedCreate {
   return {
     attemptedAt: new Date().toISOString(),
     existingKeys: Object.values(entities)

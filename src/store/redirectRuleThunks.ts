@@ -5,7 +5,7 @@ import { isSameRuleList } from '../utils/redirectRules';
 import { runServerRequest } from './runServerRequest';
 import type { AppThunk } from './types';
 
-export interface RuleSaveOutcome {
+interface RuleSaveOutcome {
   /** The server's rules differ from `loadedRules`, so nothing was written. */
   hasConflict: boolean;
   currentRules: RedirectRule[];

@@ -1,3 +1,4 @@
+import { CANCELLED } from '../constants/results';
 import { settleRequest } from '../services/shlink/settleRequest';
 import type { Result } from '../types/errors';
 import type { ShlinkClient } from '../types/shlinkClient';
@@ -19,8 +20,6 @@ export interface ServerRequestOptions {
   /** For a request that the user does not wait for. It affects the status as a slow query does. */
   isBackground?: boolean;
 }
-
-export const CANCELLED = { ok: false, error: { kind: 'cancelled' } } as const;
 
 /**
  * Runs `request` with the active server's client and updates that server's status. The result is

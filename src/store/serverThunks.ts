@@ -13,9 +13,9 @@ import {
 } from './serversSlice';
 import type { AppThunk } from './types';
 
-export type ServerDetails = Pick<ServerProfile, 'name' | 'baseUrl' | 'version'>;
+type ServerDetails = Pick<ServerProfile, 'name' | 'baseUrl' | 'version'>;
 
-export type KeychainResult = Result<void, 'keychainFailed'>;
+type KeychainResult = Result<void, 'keychainFailed'>;
 
 export function switchServer(serverId: string | null): AppThunk {
   return (dispatch, getState, { connection }) => {

@@ -16,7 +16,7 @@ export function restoreStoredState(): AppThunk<Promise<void>> {
   };
 }
 
-/** The way out when the stored servers are damaged: it forgets them, with their keys. */
+/** Deletes the damaged servers entry. Without the install marker, the restore then deletes their keychain items. */
 export function discardDamagedServers(): AppThunk<Promise<void>> {
   return async (dispatch, _getState, { persistence, services }) => {
     // If a removal fails, the restore below fails again and reports it.

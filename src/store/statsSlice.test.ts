@@ -3,8 +3,9 @@ import { MAX_CACHED_SERIES_COUNT } from '../constants/statistics';
 import type { VisitSeries } from '../types/statistics';
 import { listLocalDays } from '../utils/localDays';
 import { linkRemoved } from './linksSlice';
+import { storedStatsSchema } from './persistence/storedSchemas';
 import { activeServerChanged } from './serversSlice';
-import { seriesLoaded, statsReducer, storedStatsSchema } from './statsSlice';
+import { seriesLoaded, statsReducer } from './statsSlice';
 
 function createSeries(shortCode: string, dayCount = 90): VisitSeries {
   return {

@@ -1,14 +1,12 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { z } from 'zod/v3';
 
 import { MAX_CACHED_SERIES_COUNT } from '../constants/statistics';
 import type { ShortLink } from '../types/links';
-import type { DailyVisits, TopLink, VisitSeries } from '../types/statistics';
+import type { TopLink, VisitSeries } from '../types/statistics';
 import type { VisitTotals } from '../types/visits';
 import { getLinkKey } from '../utils/getLinkKey';
 import { getScopeKey } from '../utils/visitSeries';
 import { linkRemoved, linkSaved, linksReceived } from './linksSlice';
-import { isDailyVisitsArray } from './persistence/storedRecordGuards';
 import { activeServerChanged } from './serversSlice';
 
 export interface Fetched<Value> {
@@ -25,37 +23,6 @@ export interface StatsState {
   series: VisitSeries[];
 }
 
-const countSchema = z.number().int().nonnegative();
-const timestampSchema = z.string().datetime();
-const linkIdentifierSchema = z.object({ domain: z.string().nullable(), shortCode: z.string() });
-
-const topLinkSchema = linkIdentifierSchema.extend({
-  shortUrl: z.string(),
-  longUrl: z.string(),
-  title: z.string().nullable(),
-  totalVisits: countSchema,
-});
-
-const visitSeriesSchema = z.object({
-  scope: linkIdentifierSchema.nullable(),
-  timeZone: z.string(),
-  days: z.custom<DailyVisits[]>(isDailyVisitsArray),
-  previousTotal: countSchema.nullable(),
-  fetchedAt: timestampSchema,
-});
-
-export const storedStatsSchema: z.ZodType<StatsState> = z.object({
-  serverId: z.string().nullable(),
-  totals: z
-    .object({
-      value: z.object({ total: countSchema, human: countSchema, bot: countSchema }),
-      fetchedAt: timestampSchema,
-    })
-    .nullable(),
-  topLinks: z.object({ value: z.array(topLinkSchema), fetchedAt: timestampSchema }).nullable(),
-  series: z.array(visitSeriesSchema),
-});
-
 const initialState: StatsState = { serverId: null, totals: null, topLinks: null, series: [] };
 
 function toTopLink({ domain, shortCode, shortUrl, longUrl, title, totalVisits }: ShortLink): TopLink {
@@ -67,7 +34,7 @@ function updateTopLinks({ topLinks }: StatsState, links: ShortLink[]): void {
     const topLink = topLinks?.value.find(candidate => getLinkKey(candidate) === getLinkKey(link));
     if (topLink) {
       Object.assign(topLink, toTopLink(link));
-      topLinks?.value.sort((left, right) => right.totalVisits - left.totalVisits);
+      topLinks?.value.sort((first, second) => second.totalVisits - first.totalVisits);
     }
   }
 }

@@ -7,22 +7,13 @@ import type { VisitSeries } from '../types/statistics';
 import type { VisitScope, VisitTotals } from '../types/visits';
 import { getCachedFinishedDays, getScopeKey } from '../utils/visitSeries';
 import { topLinksRequested, totalsRequested } from './activityActions';
-import { runLinkRead } from './linkReadThunks';
 import { linksReceived } from './linksSlice';
+import { runLinkRead } from './runLinkRead';
 import { runServerRequest } from './runServerRequest';
 import { selectCachedSeries, seriesLoaded, topLinksLoaded, totalsLoaded } from './statsSlice';
 import type { AppThunk } from './types';
 
-export interface ServerOverview {
-  totals: VisitTotals;
-  /** The visited links, most visited first. */
-  topLinks: ShortLink[];
-}
-
-export interface VisitSeriesRequest extends Pick<
-  DailyVisitsRequest,
-  'dayCount' | 'onProgress' | 'onBreakdown'
-> {
+interface VisitSeriesRequest extends Pick<DailyVisitsRequest, 'dayCount' | 'onProgress' | 'onBreakdown'> {
   scope: VisitScope;
   signal: AbortSignal;
 }
@@ -58,20 +49,6 @@ export function loadTopLinks(signal?: AbortSignal): AppThunk<Promise<Result<Shor
       dispatch(topLinksLoaded({ value: result.value, fetchedAt: new Date().toISOString() }));
     }
     return result;
-  };
-}
-
-/** Caches whichever of the totals and the top links arrives, and succeeds if both do. */
-export function loadServerOverview(signal?: AbortSignal): AppThunk<Promise<Result<ServerOverview>>> {
-  return async dispatch => {
-    const [totals, topLinks] = await Promise.all([
-      dispatch(loadServerTotals(signal)),
-      dispatch(loadTopLinks(signal)),
-    ]);
-    if (!totals.ok) {
-      return totals;
-    }
-    return topLinks.ok ? { ok: true, value: { totals: totals.value, topLinks: topLinks.value } } : topLinks;
   };
 }
 

@@ -2,8 +2,8 @@ import { listAllTags } from '../services/shlink/listAllTags';
 import type { Result } from '../types/errors';
 import type { TagSummary } from '../types/links';
 import type { ShlinkClient } from '../types/shlinkClient';
-import { runLinkRead } from './linkReadThunks';
 import { tagReplaced } from './linksSlice';
+import { runLinkRead } from './runLinkRead';
 import { runServerRequest } from './runServerRequest';
 import type { AppThunk } from './types';
 

@@ -3,12 +3,12 @@ import type { ThunkAction, ThunkDispatch, UnknownAction } from '@reduxjs/toolkit
 import type { DeviceServices } from '../types/deviceServices';
 import type { Settings } from '../types/settings';
 import type { ActiveConnection } from './createActiveConnection';
-import type { SharedDocumentWriter } from './createSharedDocumentWriter';
 import type { LinksState } from './linksSlice';
 import type { Persistence } from './persistence/createPersistence';
 import type { ServersState } from './serversSlice';
 import type { SessionState } from './sessionSlice';
 import type { StatsState } from './statsSlice';
+import type { SharedDocumentWriter } from './widgets/createSharedDocumentWriter';
 
 export interface RootState {
   session: SessionState;

@@ -1,4 +1,4 @@
-export interface LineMetrics {
+interface LineMetrics {
   availableWidth: number;
   gap: number;
   /** The width of the counter that stands for the omitted items. */

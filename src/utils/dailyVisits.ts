@@ -31,7 +31,7 @@ export function sumDailyVisits(entries: DailyVisits[]): number {
 }
 
 export function sortByDay(entries: DailyVisits[]): DailyVisits[] {
-  return [...entries].sort((left, right) => (left.day < right.day ? -1 : 1));
+  return [...entries].sort((first, second) => (first.day < second.day ? -1 : 1));
 }
 
 /** Returns the entries after the last gap in the calendar, oldest first. */

@@ -3,7 +3,7 @@ import type { Result } from '../types/errors';
 import { cleanInput } from './cleanInput';
 import { parseLongUrl } from './parseLongUrl';
 
-export type ExtractUrlErrorCode = 'notFound' | 'textTooLong' | 'urlTooLong';
+type ExtractUrlErrorCode = 'notFound' | 'textTooLong' | 'urlTooLong';
 
 /** CJK prose has no spaces, so its punctuation ends a URL, as do quotes and angle brackets. */
 const URL_CANDIDATE = /(?:https?:\/\/|\bwww\.)[^\s<>"`“”„«»…、。〈-】〔-〛！（），：；？]+/gi;

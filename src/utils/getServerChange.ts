@@ -2,7 +2,7 @@ import type { ServerCredentials } from '../types/servers';
 import { findHeaderValue, type ParsedServerForm, type SavedServer } from './parseServerForm';
 
 /** `connection`: the address or the credentials are new, whether or not the name is. */
-export type ServerChange = 'none' | 'name' | 'connection';
+type ServerChange = 'none' | 'name' | 'connection';
 
 export function getServerChange(form: ParsedServerForm, savedServer: SavedServer | null): ServerChange {
   if (
@@ -15,11 +15,11 @@ export function getServerChange(form: ParsedServerForm, savedServer: SavedServer
   return form.name === savedServer.profile.name ? 'none' : 'name';
 }
 
-function areCredentialsEqual(left: ServerCredentials, right: ServerCredentials): boolean {
-  const leftHeaders = Object.entries(left.customHeaders);
+function areCredentialsEqual(first: ServerCredentials, second: ServerCredentials): boolean {
+  const firstHeaders = Object.entries(first.customHeaders);
   return (
-    left.apiKey === right.apiKey &&
-    leftHeaders.length === Object.keys(right.customHeaders).length &&
-    leftHeaders.every(([name, value]) => findHeaderValue(right, name) === value)
+    first.apiKey === second.apiKey &&
+    firstHeaders.length === Object.keys(second.customHeaders).length &&
+    firstHeaders.every(([name, value]) => findHeaderValue(second, name) === value)
   );
 }

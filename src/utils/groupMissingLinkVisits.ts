@@ -9,7 +9,7 @@ export interface MissingLink extends LinkIdentifier {
   lastVisitedAtMs: number;
 }
 
-export interface MissingLinkGroups {
+interface MissingLinkGroups {
   /** Most visited first, and among equals the most recently visited. */
   missingLinks: MissingLink[];
   /** Visits whose `visitedUrl` is absent or is not a short URL of the server. */

@@ -18,12 +18,14 @@ function addMissingScheme(text: string): string {
 export function parseLongUrl(input: string): Result<string, LongUrlErrorCode> {
   const text = removeEnclosure(cleanInput(input));
   if (text === '') return { ok: false, error: 'required' };
+  // Checked before the patterns run, and again after a scheme is added.
   if (text.length > MAX_LONG_URL_LENGTH) return { ok: false, error: 'tooLong' };
 
   const longUrl = addMissingScheme(text);
   if (longUrl.length > MAX_LONG_URL_LENGTH) return { ok: false, error: 'tooLong' };
-  if (!hasHttpScheme(longUrl))
+  if (!hasHttpScheme(longUrl)) {
     return { ok: false, error: hasScheme(longUrl) ? 'unsupportedScheme' : 'invalid' };
+  }
   if (/\s/.test(longUrl)) return { ok: false, error: 'containsWhitespace' };
   if (parseHttpUrl(longUrl) === null) return { ok: false, error: 'invalid' };
   return { ok: true, value: longUrl };

@@ -31,7 +31,7 @@ export interface ParsedServerForm extends ParsedBaseUrl {
   credentials: ServerCredentials;
 }
 
-export interface ServerFormErrors {
+interface ServerFormErrors {
   baseUrl?: BaseUrlErrorCode;
   apiKey?: ApiKeyErrorCode | 'requiredForNewOrigin';
   headers?: Omit<HeaderError, 'code'> & { code: HeaderErrorCode | 'valueRequiredForNewOrigin' };

@@ -23,7 +23,11 @@ export function moveRule(rules: RedirectRule[], fromIndex: number, toIndex: numb
 }
 
 /** Replaces the rule at `ruleIndex`, or appends `rule` if `ruleIndex` is `null`. */
-export function putRule(rules: RedirectRule[], ruleIndex: number | null, rule: RedirectRule): RedirectRule[] {
+export function upsertRule(
+  rules: RedirectRule[],
+  ruleIndex: number | null,
+  rule: RedirectRule,
+): RedirectRule[] {
   return ruleIndex === null
     ? [...rules, rule]
     : rules.map((item, index) => (index === ruleIndex ? rule : item));

@@ -1,6 +1,6 @@
 import type { ShortLink } from '../types/links';
 
-export interface ShortUrlParts {
+interface ShortUrlParts {
   /** The host, the base path and a trailing slash, such as `s.example.com/`. */
   hostPart: string;
   shortCode: string;

@@ -9,7 +9,7 @@ export function getScopeKey(scope: VisitScope): string {
 
 /**
  * Returns the latest cached series that covers `dayCount` days, cut to that length. `cachedSeries` is
- * sorted newest first. Another time zone's series is still shown, so that charts work offline on a trip.
+ * sorted newest first. Another time zone's series is still shown, so that charts work offline after a zone change.
  */
 export function findCachedSeries(
   cachedSeries: VisitSeries[],

@@ -1,14 +1,14 @@
 import { DISTRIBUTION_LINK_COUNT } from '../constants/statistics';
 import type { VisitCounts } from '../types/statistics';
 
-export interface Ranking<Item> {
+interface Ranking<Item> {
   items: Item[];
   /** The visits that belong to none of `items`. */
   otherCount: number;
   total: number;
 }
 
-export interface ValueCount {
+interface ValueCount {
   value: string | null;
   count: number;
 }
@@ -45,7 +45,7 @@ export function getVisitDistribution<Link extends { totalVisits: number }>(
 export function rankVisitCounts(counts: VisitCounts, rowCount: number): Ranking<ValueCount> {
   const allItems = [...counts]
     .map(([value, count]) => ({ value, count }))
-    .sort((left, right) => right.count - left.count);
+    .sort((first, second) => second.count - first.count);
   const items = allItems.length > rowCount ? allItems.slice(0, rowCount - 1) : allItems;
   const total = sumCounts(allItems);
   return { items, otherCount: total - sumCounts(items), total };

@@ -1,7 +1,7 @@
 import { createFakeDeviceServices } from '../../dev/fakes/createFakeDeviceServices';
 import { readServerCredentials } from '../../src/store/serverCredentials';
 import { selectServers } from '../../src/store/serversSlice';
-import { selectSharedServer, selectWidgetSnapshot } from '../../src/store/sharedDocumentSelectors';
+import { selectSharedServer, selectWidgetSnapshot } from '../../src/store/widgets/sharedDocumentSelectors';
 import fixture from '../fixtures/storageFormat1.json';
 import { createTestStore, terminateApp } from '../support/createTestStore';
 

@@ -16,7 +16,7 @@ export const BOT_USER_AGENT = 'Mozilla/5.0 (compatible; Googlebot/2.1)';
 /** A reserved name that never resolves. Shlink stops listing a domain when its last link is deleted. */
 export const SECOND_DOMAIN = 'contract-test.invalid';
 
-export interface ContractFixture {
+interface ContractFixture {
   version: string;
   isFakeServer: boolean;
   baseUrl: string;

@@ -5,7 +5,7 @@ import type { Failure, RequestMatcher } from '../../dev/server/types';
 import type { ServerStatus } from '../../src/types/servers';
 import { trackRequestTimeouts } from './clock';
 
-export interface RequestFailure {
+interface RequestFailure {
   name: string;
   response: Failure;
   /** Matches the error's own message. A screen may show its offline notice instead. */

@@ -1,5 +1,5 @@
 import { createFakeDeviceServices } from '../../dev/fakes/createFakeDeviceServices';
-import { createWidgetRefreshMiddleware } from '../../src/store/createWidgetRefreshMiddleware';
+import { createWidgetRefreshMiddleware } from '../../src/store/widgets/createWidgetRefreshMiddleware';
 import { createTestStore, type TestApp } from './createTestStore';
 
 /** The store as index.js creates it. Other tests omit the middleware, whose requests would enter their logs. */

@@ -1,6 +1,6 @@
 import { findFirstInteger, type StoredVisit, type VisitRun } from './visitRuns';
 
-export interface VisitSelection {
+interface VisitSelection {
   length: number;
   /** Returns the visits from `startRank` up to `endRank`, where rank 0 is the newest. */
   slice: (startRank: number, endRank: number) => StoredVisit[];

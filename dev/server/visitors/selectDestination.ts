@@ -1,7 +1,7 @@
 import { URLSearchParams } from 'node:url';
 import type { FakeLink, FakeRedirectCondition } from '../types';
 
-export interface Visitor {
+interface Visitor {
   userAgent: string;
   acceptLanguage: string;
   queryString: string;

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
-import type { Progress } from '../../services/shlink/listAllLinks';
 import { spacingScale } from '../../styles/spacingScale';
+import type { Progress } from '../../types/progress';
 import { AppText } from '../ui/AppText';
 import { ProgressBar } from '../ui/ProgressBar';
 

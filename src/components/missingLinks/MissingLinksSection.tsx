@@ -3,18 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../hooks/useAppStore';
 import { useFocusedRequest } from '../../hooks/useFocusedRequest';
 import { useFormatters } from '../../hooks/useFormatters';
-import type { RequestThunkFactory } from '../../hooks/useRequest';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
-import { countMissingLinkVisits } from '../../services/shlink/visits/missingLinkVisits';
-import { runServerRequest } from '../../store/runServerRequest';
+import { loadMissingLinkVisitCount } from '../../store/missingLinkThunks';
 import { selectActiveServer, selectIsDisconnected } from '../../store/serversSlice';
 import { hasServerFeature } from '../../utils/serverFeatures';
 import { GroupRow } from '../ui/GroupRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';
-
-const loadVisitCount: RequestThunkFactory<number> = signal =>
-  runServerRequest(countMissingLinkVisits, { signal, isSlowQuery: true });
 
 /** Renders nothing if the server cannot list visits to missing links. */
 export function MissingLinksSection(): React.JSX.Element | null {
@@ -24,7 +19,11 @@ export function MissingLinksSection(): React.JSX.Element | null {
   const version = useAppSelector(state => selectActiveServer(state)?.version);
   const isDisconnected = useAppSelector(selectIsDisconnected);
   const isSupported = version !== undefined && hasServerFeature(version, 'missingLinkVisits');
-  const { data: visitCount, error, reload } = useFocusedRequest(isSupported ? loadVisitCount : null);
+  const {
+    data: visitCount,
+    error,
+    reload,
+  } = useFocusedRequest(isSupported ? loadMissingLinkVisitCount : null);
 
   if (!isSupported) {
     return null;

@@ -8,7 +8,7 @@ import { saveRedirectRules } from '../../store/redirectRuleThunks';
 import type { ShlinkError } from '../../types/errors';
 import type { RootStackParamList } from '../../types/navigation';
 import type { RedirectRule } from '../../types/redirectRules';
-import { isSameRule, putRule } from '../../utils/redirectRules';
+import { isSameRule, upsertRule } from '../../utils/redirectRules';
 
 type SaveState =
   | { status: 'idle' | 'saving' | 'saved' }
@@ -40,7 +40,7 @@ export function useSaveRule({ link, rules, ruleIndex }: RootStackParamList['Redi
   async function saveRule(rule: RedirectRule): Promise<void> {
     setSaveState({ status: 'saving' });
     const result = await dispatch(
-      saveRedirectRules(link, target.rules, putRule(target.rules, target.ruleIndex, rule)),
+      saveRedirectRules(link, target.rules, upsertRule(target.rules, target.ruleIndex, rule)),
     );
     if (!result.ok) {
       setSaveState({ status: 'failed', error: result.error });

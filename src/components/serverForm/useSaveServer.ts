@@ -1,6 +1,7 @@
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { CANCELLED, SUCCEEDED } from '../../constants/results';
 import { useDeviceServices } from '../../contexts/DeviceServicesContext';
 import { useAppDispatch } from '../../hooks/useAppStore';
 import { checkConnection } from '../../services/shlink/checkConnection';
@@ -17,9 +18,6 @@ import { stripUrlScheme } from '../../utils/urlDisplay';
 export type SaveServerError = ShlinkError | { kind: 'keychainFailed' };
 
 type SaveServer = (form: ParsedServerForm, signal: AbortSignal) => Promise<Result<void, SaveServerError>>;
-
-const SUCCESS = { ok: true, value: undefined } as const;
-const CANCELLATION = { ok: false, error: { kind: 'cancelled' } } as const;
 
 /** Returns a function that tests a server and saves it. A new name alone is saved without a request. */
 export function useSaveServer(savedServer: SavedServer | null): SaveServer {
@@ -47,13 +45,13 @@ export function useSaveServer(savedServer: SavedServer | null): SaveServer {
     const change = getServerChange(form, savedServer);
     if (savedServer && change === 'name') {
       dispatch(serverUpdated({ id: savedServer.profile.id, name }));
-      return SUCCESS;
+      return SUCCEEDED;
     }
-    if (form.isPlainHttp && !(await confirmPlainHttp(baseUrl))) return CANCELLATION;
+    if (form.isPlainHttp && !(await confirmPlainHttp(baseUrl))) return CANCELLED;
 
     const client = createShlinkClient({ baseUrl, credentials }).withSignal(signal);
     const testResult = await settleRequest(() => checkConnection(client));
-    if (signal.aborted) return CANCELLATION;
+    if (signal.aborted) return CANCELLED;
     if (!testResult.ok) return testResult;
     const version = testResult.value;
 
@@ -62,9 +60,9 @@ export function useSaveServer(savedServer: SavedServer | null): SaveServer {
       const lastCheckedAt = new Date().toISOString();
       dispatch(serverUpdated({ id: savedServer.profile.id, status: 'ok', version, lastCheckedAt }));
       dispatch(syncRequested());
-      return SUCCESS;
+      return SUCCEEDED;
     }
     const result = await dispatch(saveServer({ name, baseUrl, version }, credentials, savedServer?.profile));
-    return result.ok ? SUCCESS : { ok: false, error: { kind: result.error } };
+    return result.ok ? SUCCEEDED : { ok: false, error: { kind: result.error } };
   };
 }

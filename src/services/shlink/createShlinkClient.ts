@@ -21,7 +21,7 @@ import {
 import { sendRequest, type HttpMethod, type ShlinkResponse } from './sendRequest';
 import { ShlinkRequestError } from './ShlinkRequestError';
 
-export interface ShlinkClientOptions {
+interface ShlinkClientOptions {
   /** Without a trailing slash or the `/rest` suffix. */
   baseUrl: string;
   credentials: ServerCredentials;
@@ -57,8 +57,9 @@ function createAbortableClient(options: ShlinkClientOptions, signals: AbortSigna
     },
 
     async getLink(link) {
-      if (link.shortCode === SHORTEN_ROUTE_SEGMENT)
+      if (link.shortCode === SHORTEN_ROUTE_SEGMENT) {
         throw new ShlinkRequestError({ kind: 'linkNotAddressable' });
+      }
       return readBody(await sendApiRequest('GET', getLinkTarget(link)), linkSchema);
     },
 

@@ -1,4 +1,5 @@
 import type { ShortLink } from '../../types/links';
+import type { Progress } from '../../types/progress';
 import type { ShlinkClient } from '../../types/shlinkClient';
 import { findOldestLink } from '../../utils/findOldestLink';
 import { getLinkKey } from '../../utils/getLinkKey';
@@ -7,11 +8,6 @@ import type { LinkSearch } from './planLinkSearch';
 import { filterSearchResults } from './scanLinks';
 
 const BATCH_SIZE = 1_000;
-
-export interface Progress {
-  processedCount: number;
-  totalCount: number;
-}
 
 /**
  * Resolves to every link of `search`, each once. Each request continues from the oldest creation date

@@ -18,8 +18,9 @@ export function assertNoContent(response: ShlinkResponse): void {
 
 export function readHealth(response: ShlinkResponse): { version: string } {
   // The health request carries no API key, so only an authentication proxy can refuse it.
-  if (response.status === 401 || response.status === 403)
+  if (response.status === 401 || response.status === 403) {
     throw new ShlinkRequestError({ kind: 'redirected' });
+  }
   if (healthResponseSchema.safeParse(response.body).data?.status === 'fail') {
     throw new ShlinkRequestError({ kind: 'serverUnhealthy' });
   }

@@ -12,8 +12,9 @@ const ORDER_BY_SORT: Record<LinkSort, string> = {
 
 function formatDateField(fieldName: string, value: Date | string): string {
   const date = new Date(value);
-  if (Number.isNaN(date.getTime()))
+  if (Number.isNaN(date.getTime())) {
     throw new ShlinkRequestError({ kind: 'invalidData', fields: [fieldName] });
+  }
   return formatApiDate(date);
 }
 

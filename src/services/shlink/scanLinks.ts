@@ -16,7 +16,7 @@ export interface LinkScan {
   totalRowCount: number;
 }
 
-export interface ScanRange {
+interface ScanRange {
   /** Zero, or the `endOffset` of an earlier scan of the same search. */
   startOffset: number;
   /** A multiple of the search's page size. */

@@ -6,7 +6,7 @@ import { ShlinkRequestError } from './ShlinkRequestError';
 
 export type HttpMethod = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 
-export interface ShlinkRequest {
+interface ShlinkRequest {
   method: HttpMethod;
   url: string;
   headers: Record<string, string>;

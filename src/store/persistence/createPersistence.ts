@@ -17,6 +17,7 @@ import { sliceWriteFinished } from '../sessionSlice';
 import { settingsReducer } from '../settingsSlice';
 import { statsReducer } from '../statsSlice';
 import type { RootState } from '../types';
+import { createWriteTracker, type WriteTracker } from './createWriteTracker';
 import { limitStoredLinks } from './limitStoredLinks';
 import {
   readStoredState,
@@ -26,17 +27,13 @@ import {
 } from './readStoredState';
 import { STORAGE_FORMAT_VERSION, storedLinksSchema } from './storedSchemas';
 
-export interface Persistence {
+export interface Persistence extends Pick<WriteTracker, 'retryFailedWrites' | 'runWhenStored'> {
   reducers: { [Key in StoredSliceKey]: Reducer<RootState[Key]> };
   attachStore: (store: Store) => void;
   /** Reads the stored slices into the store. Nothing is written until this has succeeded. */
   restore: () => Promise<Result<StoredState, StorageFailure>>;
   /** Resolves when every pending write has finished or failed. */
   flush: () => Promise<void>;
-  /** redux-persist writes a slice again only when it changes. */
-  retryFailedWrites: () => Promise<void>;
-  /** Runs `task` and waits for it, or postpones it until the slice's outstanding write has succeeded. */
-  runWhenStored: (key: StoredSliceKey, task: () => Promise<unknown>) => Promise<void>;
   discardSlice: (key: StoredSliceKey) => Promise<void>;
 }
 
@@ -46,9 +43,9 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
   let store: Store | undefined;
   let persistor: Persistor | undefined;
   let storedState: StoredState | undefined;
-  /** The latest value of each slice whose write is pending or has failed. */
-  const unconfirmedValues = new Map<StoredSliceKey, string>();
-  const postponedTasks: Partial<Record<StoredSliceKey, (() => Promise<unknown>)[]>> = {};
+  const { createTrackedStorage, retryFailedWrites, runWhenStored } = createWriteTracker(storage, write =>
+    store?.dispatch(sliceWriteFinished(write)),
+  );
 
   function persistSlice<Slice>(
     key: StoredSliceKey,
@@ -67,28 +64,10 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
     return persistReducer(config, reducer) as unknown as Reducer<Slice>;
   }
 
-  /** redux-persist hides failed writes. The user must learn of one that would lose servers or settings. */
-  async function writeSlice(key: StoredSliceKey, value: string): Promise<void> {
-    unconfirmedValues.set(key, value);
-    const isSaved = await storage.setItem(KEY_PREFIX + key, value).then(
-      () => true,
-      () => false,
-    );
-    if (isSaved && unconfirmedValues.get(key) === value) {
-      unconfirmedValues.delete(key);
-      postponedTasks[key]?.splice(0).forEach(task => void task());
-    }
-    store?.dispatch(sliceWriteFinished({ key, isSaved }));
-  }
-
-  function createReportingStorage(key: StoredSliceKey): KeyValueStorage {
-    return { ...storage, setItem: (_storageKey, value) => writeSlice(key, value) };
-  }
-
   return {
     reducers: {
-      servers: persistSlice('servers', serversReducer, { storage: createReportingStorage('servers') }),
-      settings: persistSlice('settings', settingsReducer, { storage: createReportingStorage('settings') }),
+      servers: persistSlice('servers', serversReducer, { storage: createTrackedStorage('servers') }),
+      settings: persistSlice('settings', settingsReducer, { storage: createTrackedStorage('settings') }),
       links: persistSlice('links', linksReducer, {
         whitelist: Object.keys(storedLinksSchema.shape),
         transforms: [linkLimitTransform],
@@ -111,16 +90,8 @@ export function createPersistence(storage: KeyValueStorage): Persistence {
     async flush() {
       await persistor?.flush();
     },
-    async retryFailedWrites() {
-      await Promise.all([...unconfirmedValues].map(([key, value]) => writeSlice(key, value)));
-    },
-    async runWhenStored(key, task) {
-      if (unconfirmedValues.has(key)) {
-        (postponedTasks[key] ??= []).push(task);
-      } else {
-        await task();
-      }
-    },
+    retryFailedWrites,
+    runWhenStored,
     discardSlice: key => storage.removeItem(KEY_PREFIX + key),
   };
 }

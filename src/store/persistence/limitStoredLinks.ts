@@ -4,7 +4,7 @@ import { getLinkKey } from '../../utils/getLinkKey';
 import { getUtf8ByteCount } from '../../utils/getUtf8ByteCount';
 import { sortLinks } from '../../utils/linkQuery';
 
-/** Room for the slice's other stored fields. */
+/** Reserved for the slice's other stored fields. */
 const ENVELOPE_BYTES = 1_000;
 
 /** Keeps the newest links that fit in one storage value. */

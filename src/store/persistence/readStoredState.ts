@@ -3,11 +3,11 @@ import type { z } from 'zod/v3';
 
 import type { KeyValueStorage } from '../../types/deviceServices';
 import type { Result } from '../../types/errors';
-import { storedStatsSchema } from '../statsSlice';
 import {
   storedLinksSchema,
   storedServersSchema,
   storedSettingsSchema,
+  storedStatsSchema,
   storedVersionSchema,
 } from './storedSchemas';
 

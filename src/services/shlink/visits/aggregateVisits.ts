@@ -10,7 +10,7 @@ import { downloadVisitPage } from './downloadVisits';
 import { addVisitsToBreakdown, createVisitBreakdown } from './visitBreakdown';
 
 /** What is kept of downloaded visits. It holds no visit records. */
-export interface VisitAggregate {
+interface VisitAggregate {
   days: DailyVisits[];
   breakdown: VisitBreakdown;
 }

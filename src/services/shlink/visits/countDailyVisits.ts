@@ -13,7 +13,7 @@ import {
   type VisitSource,
 } from './countVisits';
 
-export interface CompletionRequest {
+interface CompletionRequest {
   now: Date;
   /** The days whose counts are exact already. */
   exactDays: DailyVisits[];

@@ -1,12 +1,12 @@
 import { createListenerMiddleware, isAnyOf, type Middleware } from '@reduxjs/toolkit';
 
-import { topLinksRequested, totalsRequested } from './activityActions';
+import { topLinksRequested, totalsRequested } from '../activityActions';
+import { activeServerChanged, serverUpdated } from '../serversSlice';
+import { selectStartupStatus, startupStatusChanged, syncRequested } from '../sessionSlice';
+import { topLinksLoaded, totalsLoaded } from '../statsSlice';
+import type { RootState } from '../types';
 import type { SharedDocumentWriter } from './createSharedDocumentWriter';
-import { activeServerChanged, serverUpdated } from './serversSlice';
-import { selectStartupStatus, startupStatusChanged, syncRequested } from './sessionSlice';
 import { selectSharedServer, selectWidgetSnapshot } from './sharedDocumentSelectors';
-import { topLinksLoaded, totalsLoaded } from './statsSlice';
-import type { RootState } from './types';
 
 /** Copies the active server and its statistics to the storage that the widgets read. It sends no request. */
 export function createSharedDocumentMiddleware(writer: SharedDocumentWriter): Middleware {

@@ -1,6 +1,6 @@
-import type { AppStore } from './createAppStore';
-import { selectStartupStatus } from './sessionSlice';
-import { flushStoredState } from './storageThunks';
+import type { AppStore } from '../createAppStore';
+import { selectStartupStatus } from '../sessionSlice';
+import { flushStoredState } from '../storageThunks';
 import { refreshWidgetSnapshot } from './widgetThunks';
 
 /** Android's periodic headless task. The system can end the process as soon as it resolves. */

@@ -1,5 +1,5 @@
-import type { SharedStorage } from '../types/deviceServices';
-import type { SharedServer, WidgetSnapshot } from '../types/sharedDocuments';
+import type { SharedStorage } from '../../types/deviceServices';
+import type { SharedServer, WidgetSnapshot } from '../../types/sharedDocuments';
 
 /** Writes in call order and never rejects. It skips an unchanged document, because each write reloads the widgets. */
 export interface SharedDocumentWriter {

@@ -1,11 +1,11 @@
 import { min } from 'date-fns/min';
 
-import type { SharedServer, WidgetSnapshot } from '../types/sharedDocuments';
-import { formatApiDate } from '../utils/formatApiDate';
-import { getLinkTitle } from '../utils/getLinkTitle';
-import { selectActiveServer, selectActiveServerId } from './serversSlice';
-import { selectServerTotals, selectTopLinks } from './statsSlice';
-import type { RootState } from './types';
+import type { SharedServer, WidgetSnapshot } from '../../types/sharedDocuments';
+import { formatApiDate } from '../../utils/formatApiDate';
+import { getLinkTitle } from '../../utils/getLinkTitle';
+import { selectActiveServer, selectActiveServerId } from '../serversSlice';
+import { selectServerTotals, selectTopLinks } from '../statsSlice';
+import type { RootState } from '../types';
 
 const WIDGET_LINK_COUNT = 3;
 

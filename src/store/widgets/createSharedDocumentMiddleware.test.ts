@@ -3,12 +3,12 @@ import {
   createConnectedStore,
   createTestStore,
   terminateApp,
-} from '../../tests/support/createTestStore';
-import { setUpFakeServer } from '../../tests/support/setUpFakeServer';
-import { flushSharedDocuments } from '../../tests/support/widgets';
-import { selectActiveServer, serverUpdated } from './serversSlice';
-import { removeServer } from './serverThunks';
-import { syncRequested } from './sessionSlice';
+} from '../../../tests/support/createTestStore';
+import { setUpFakeServer } from '../../../tests/support/setUpFakeServer';
+import { flushSharedDocuments } from '../../../tests/support/widgets';
+import { selectActiveServer, serverUpdated } from '../serversSlice';
+import { removeServer } from '../serverThunks';
+import { syncRequested } from '../sessionSlice';
 import { refreshWidgetSnapshot } from './widgetThunks';
 
 const server = setUpFakeServer();

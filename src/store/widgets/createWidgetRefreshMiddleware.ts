@@ -1,10 +1,10 @@
 import { createListenerMiddleware, isAnyOf, type Middleware } from '@reduxjs/toolkit';
 
-import { bulkOperationFinished, bulkOperationStarted, totalsRequested } from './activityActions';
-import { createConfirmed, linkRemoved, linkSaved, listLoaded } from './linksSlice';
-import { selectActiveServerId } from './serversSlice';
-import { selectSyncCount } from './sessionSlice';
-import type { AppDispatch, RootState } from './types';
+import { bulkOperationFinished, bulkOperationStarted, totalsRequested } from '../activityActions';
+import { createConfirmed, linkRemoved, linkSaved, listLoaded } from '../linksSlice';
+import { selectActiveServerId } from '../serversSlice';
+import { selectSyncCount } from '../sessionSlice';
+import type { AppDispatch, RootState } from '../types';
 import { refreshWidgetSnapshot } from './widgetThunks';
 
 const isWriteAction = isAnyOf(createConfirmed, linkRemoved, bulkOperationStarted, bulkOperationFinished);

@@ -1,12 +1,12 @@
-import { createFakeDeviceServices } from '../../dev/fakes/createFakeDeviceServices';
-import { setClock } from '../../tests/support/clock';
-import { createConnectedStore, createTestStore, terminateApp } from '../../tests/support/createTestStore';
-import { FAILURES, NO_RESPONSE, runWithFailure } from '../../tests/support/failures';
-import { setUpFakeServer } from '../../tests/support/setUpFakeServer';
-import { createAppStore } from './createAppStore';
+import { createFakeDeviceServices } from '../../../dev/fakes/createFakeDeviceServices';
+import { setClock } from '../../../tests/support/clock';
+import { createConnectedStore, createTestStore, terminateApp } from '../../../tests/support/createTestStore';
+import { FAILURES, NO_RESPONSE, runWithFailure } from '../../../tests/support/failures';
+import { setUpFakeServer } from '../../../tests/support/setUpFakeServer';
+import { createAppStore } from '../createAppStore';
+import { selectActiveServer, selectActiveServerId } from '../serversSlice';
+import { selectServerTotals } from '../statsSlice';
 import { runWidgetTask } from './runWidgetTask';
-import { selectActiveServer, selectActiveServerId } from './serversSlice';
-import { selectServerTotals } from './statsSlice';
 
 const server = setUpFakeServer();
 

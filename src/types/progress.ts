@@ -1,0 +1,9 @@
+export interface Progress {
+  processedCount: number;
+  totalCount: number;
+}
+
+export interface TaskOptions {
+  signal: AbortSignal;
+  onProgress: (progress: Progress) => void;
+}
