@@ -6,6 +6,7 @@ import { ConnectionNotice } from '../components/servers/ConnectionNotice';
 import { RequestErrorState } from '../components/servers/RequestErrorState';
 import { ServerPill } from '../components/servers/ServerPill';
 import { DistributionSection } from '../components/stats/DistributionSection';
+import { DistributionSkeleton } from '../components/stats/DistributionSkeleton';
 import { TopLinksSection } from '../components/stats/TopLinksSection';
 import { TotalsSection } from '../components/stats/TotalsSection';
 import { VisitBreakdownSection } from '../components/stats/VisitBreakdownSection';
@@ -32,6 +33,7 @@ export function StatsScreen(): React.JSX.Element {
 
   const hasData = Boolean(totals ?? topLinks ?? statistics.chart.series);
   const screenError = !hasData && topLinksRequest.error && statistics.chart.error && totalsRequest.error;
+  const isDistributionLoading = !(totals && topLinks) && !totalsRequest.error && !topLinksRequest.error;
   const isEmpty = totals?.value.total === 0 && !topLinks?.value.length;
 
   return (
@@ -61,6 +63,7 @@ export function StatsScreen(): React.JSX.Element {
                 {totals && topLinks && (
                   <DistributionSection topLinks={topLinks.value} serverTotal={totals.value.total} />
                 )}
+                {isDistributionLoading && <DistributionSkeleton />}
                 <TopLinksSection
                   topLinks={topLinks}
                   error={topLinksRequest.error}

@@ -77,6 +77,15 @@ test('a row shows the tags that fit and counts the others', async ({ page, serve
   await expect(page.getByText('infrastructure')).toBeHidden();
 });
 
+test('a row counts its only tag if a badge leaves no room for it', async ({ page, server, app }) => {
+  server.addLink({ tags: ['newsletter'], visitCount: 250, maxVisits: 250 });
+  await page.setViewportSize({ width: 320, height: 568 });
+
+  await app.launchConnected();
+
+  await expect(page.getByText('+1')).toBeInViewport({ ratio: 1 });
+});
+
 test('a long host is truncated before the slug', async ({ page, server, app }) => {
   server.addLink({ shortCode: 'spring-sale', domain: 'links.marketing.europe-west.intranet.example.org' });
   await app.launchConnected();

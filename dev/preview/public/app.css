@@ -89,6 +89,11 @@ input[dir] {
   line-height: 20px;
 }
 
+/* iOS truncates the text of an input that has no focus. */
+input[dir] {
+  text-overflow: ellipsis;
+}
+
 .system-notice {
   position: fixed;
   inset: 54px 12px auto;

@@ -26,7 +26,7 @@ export function BulkFailureList({ failures }: BulkFailureListProps): React.JSX.E
       alwaysBounceVertical={false}
       renderItem={({ item: { link, error } }) => (
         <View accessible style={styles.row}>
-          <AppText variant="bodyStrong" numberOfLines={1}>
+          <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
             {getLinkTitle(link)}
           </AppText>
           <ShortUrlText link={link} isAccessible={false} />
@@ -43,4 +43,5 @@ export function BulkFailureList({ failures }: BulkFailureListProps): React.JSX.E
 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingVertical: spacingScale.sm },
+  title: { textAlign: 'left' },
 });

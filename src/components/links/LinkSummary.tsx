@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     gap: 6,
     marginTop: spacingScale.xs,
   },
-  visits: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs, marginRight: spacingScale.xs },
+  visits: { flexDirection: 'row', alignItems: 'center', gap: spacingScale.xs },
 });

@@ -7,6 +7,8 @@ import { Badge } from '../ui/Badge';
 const GAP = 6;
 /** The width of "+10" at the default text size. */
 const COUNTER_WIDTH = 40;
+/** The width of "+9" at the default text size. */
+const SINGLE_DIGIT_COUNTER_WIDTH = 33;
 
 interface LinkTagLineProps {
   tags: string[];
@@ -25,7 +27,8 @@ export function LinkTagLine({ tags, fontScale }: LinkTagLineProps): React.JSX.El
       return;
     }
     const fittingCount = countFittingItems(
-      tags.map((_, index) => tagWidths.get(index) ?? 0),
+      // A tag as wide as the line is truncated, so it does not fit.
+      tags.map((_, index) => tagWidths.get(index) ?? 0).map(width => (width < lineWidth ? width : Infinity)),
       { availableWidth: lineWidth, gap: GAP, counterWidth },
     );
     const hasRoomForTruncatedTag = lineWidth >= 2.5 * counterWidth;
@@ -45,8 +48,9 @@ export function LinkTagLine({ tags, fontScale }: LinkTagLineProps): React.JSX.El
   }
 
   const hiddenCount = tags.length - visibleCount;
+  const minimumWidth = tags.length < 10 ? SINGLE_DIGIT_COUNTER_WIDTH * fontScale : counterWidth;
   return (
-    <View onLayout={measureLine} style={[styles.line, { flexBasis: counterWidth }]}>
+    <View onLayout={measureLine} style={[styles.line, { flexBasis: minimumWidth }]}>
       {tags.slice(0, visibleCount).map((tag, index) => (
         <View
           key={index}

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { useWindowDimensions, View, type ScrollView } from 'react-native';
 
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
@@ -19,6 +19,9 @@ import { ServerNameField } from './ServerNameField';
 import { ServerUrlField } from './ServerUrlField';
 import { useServerForm } from './useServerForm';
 
+/** On a narrower phone, the onboarding title needs the space to fit on one line. */
+const WIDE_MARGIN_MIN_WINDOW_WIDTH = 360;
+
 interface ServerFormProps {
   /** The server to edit, or `null` to add one. */
   savedServer: SavedServer | null;
@@ -29,6 +32,8 @@ interface ServerFormProps {
 export function ServerForm({ savedServer, isOnboarding = false }: ServerFormProps): React.JSX.Element {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const { width: windowWidth } = useWindowDimensions();
+  const hasWideMargin = isOnboarding && windowWidth >= WIDE_MARGIN_MIN_WINDOW_WIDTH;
   const scrollViewRef = useRef<ScrollView>(null);
   const [urlFieldTop, setUrlFieldTop] = useState(0);
   const [isExpanded, setIsExpanded] = useState(
@@ -57,7 +62,7 @@ export function ServerForm({ savedServer, isOnboarding = false }: ServerFormProp
   return (
     <FormLayout
       scrollViewRef={scrollViewRef}
-      horizontalMargin={isOnboarding ? spacingScale.xl : undefined}
+      horizontalMargin={hasWideMargin ? spacingScale.xl : undefined}
       hasTopInset={isOnboarding}
       hasFooterSeparator={!isOnboarding}
       footer={

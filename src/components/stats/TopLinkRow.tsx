@@ -39,7 +39,7 @@ export function TopLinkRow({ link, rank, onPress }: TopLinkRowProps): React.JSX.
         {rank}
       </AppText>
       <View style={styles.names}>
-        <AppText variant="bodyStrong" numberOfLines={1}>
+        <AppText variant="bodyStrong" numberOfLines={1} style={styles.title}>
           {title}
         </AppText>
         <AppText variant="caption" color="textMuted" numberOfLines={1} ellipsizeMode="head">
@@ -63,5 +63,7 @@ const styles = StyleSheet.create({
   },
   rank: { minWidth: 20, textAlign: 'center' },
   names: { flex: 1 },
+  // A right-to-left title starts at the same edge as its short URL.
+  title: { textAlign: 'left' },
   count: { fontWeight: '700' },
 });

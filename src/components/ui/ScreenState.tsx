@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
     padding: spacingScale.xxl,
   },
   text: { width: '100%', maxWidth: 360, textAlign: 'center' },
-  action: { maxWidth: '100%', marginTop: spacingScale.lg },
+  action: { minWidth: 120, maxWidth: '100%', marginTop: spacingScale.lg },
 });
