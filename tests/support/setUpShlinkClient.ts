@@ -5,7 +5,7 @@ import type { ShlinkClient } from '../../src/types/shlinkClient';
 import { setUpFakeServer } from './setUpFakeServer';
 import { createServerClient } from './visits';
 
-export interface ShlinkClientFixture {
+interface ShlinkClientFixture {
   server: FakeShlinkServer;
   client: ShlinkClient;
 }

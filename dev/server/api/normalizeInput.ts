@@ -9,7 +9,7 @@ function cleanText(text: string): string {
   return text.replace(/<[^\s>][^>]*>?/g, '').trim();
 }
 
-export function normalizeTag(tag: string): string {
+function normalizeTag(tag: string): string {
   return cleanText(tag).toLowerCase().replaceAll(' ', '-');
 }
 

@@ -4,6 +4,7 @@ import { VISIT_PAGE_SIZE, VISIT_REQUEST_CONCURRENCY } from '../../../constants/s
 import type { DailyVisits, VisitBreakdown, VisitSample } from '../../../types/statistics';
 import type { Visit } from '../../../types/visits';
 import { addVisitsToDays, groupVisitsByDay } from '../../../utils/dailyVisits';
+import { listLaterPageNumbers } from '../listLaterPageNumbers';
 import { ShlinkRequestError } from '../ShlinkRequestError';
 import { countVisits, type VisitSource } from './countVisits';
 import { downloadVisitPage } from './downloadVisits';
@@ -53,7 +54,6 @@ export async function aggregateRemainingPages(
 ): Promise<VisitAggregate> {
   const { totalCount } = firstPage.breakdown;
   const pageCount = Math.ceil(totalCount / VISIT_PAGE_SIZE);
-  const pageNumbers = Array.from({ length: pageCount - 1 }, (_, index) => index + 2);
   let aggregate = firstPage;
   let hasShifted = false;
 
@@ -70,6 +70,6 @@ export async function aggregateRemainingPages(
     onProgress(aggregate.breakdown.sampledCount / totalCount);
   }
 
-  await pMap(pageNumbers, addPage, { concurrency: VISIT_REQUEST_CONCURRENCY });
+  await pMap(listLaterPageNumbers(pageCount), addPage, { concurrency: VISIT_REQUEST_CONCURRENCY });
   return isAggregateComplete(aggregate) ? aggregate : firstPage;
 }

@@ -31,9 +31,7 @@ export function countDailyVisits(source: VisitSource, days: string[], now: Date)
   return pMap(
     days,
     day => (day === getLocalDay(now) ? countToday(source, now) : countFinishedDay(source, day)),
-    {
-      concurrency: VISIT_REQUEST_CONCURRENCY,
-    },
+    { concurrency: VISIT_REQUEST_CONCURRENCY },
   );
 }
 
@@ -44,21 +42,21 @@ export async function completeDailyVisits(
 ): Promise<DailyVisits[]> {
   const today = getLocalDay(now);
   const finishedRange = getRecentRange(now, exactDays.length + lowerBounds.length - 1, 1);
-  let finishedRangeCount: Promise<number> | undefined;
+  let finishedRangeRequest: Promise<number> | undefined;
   let seenCount = [...exactDays, ...lowerBounds]
     .filter(({ day }) => day !== today)
     .reduce((sum, entry) => sum + (totalsByDay.get(entry.day) ?? sumDailyVisits([entry])), 0);
 
   async function countDayTotal(day: string, minTotal: number): Promise<number> {
-    if ((await finishedRangeCount) === seenCount) {
+    if ((await finishedRangeRequest) === seenCount) {
       return minTotal;
     }
     const total = await countVisits(source, getLocalDayRange(day));
     seenCount += total - minTotal;
     if (total === minTotal) {
       // The remaining days may add nothing either, which one count of all finished days can prove.
-      finishedRangeCount ??= countVisits(source, finishedRange);
-      await finishedRangeCount;
+      finishedRangeRequest ??= countVisits(source, finishedRange);
+      await finishedRangeRequest;
     }
     return total;
   }

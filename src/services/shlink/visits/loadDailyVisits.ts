@@ -25,10 +25,10 @@ export async function loadDailyVisits(
 ): Promise<DailyVisits[]> {
   const today = getLocalDay(now);
   const days = listLocalDays(today, dayCount);
-  const cachedRun = getLatestConsecutiveDays(
+  const consecutiveDays = getLatestConsecutiveDays(
     cachedDays.filter(({ day }) => day !== today && days.includes(day)),
   );
-  const validDays = (await shouldUseCachedRun(source, cachedRun)) ? cachedRun : [];
+  const validDays = (await shouldUseCachedDays(source, consecutiveDays)) ? consecutiveDays : [];
   const pendingDays = days.filter(day => !validDays.some(entry => entry.day === day));
 
   if (validDays.length > 0 && pendingDays.length <= VISIT_REQUEST_CONCURRENCY) {
@@ -71,14 +71,14 @@ export async function loadDailyVisits(
 }
 
 /** Visits can be deleted or imported, so cached days are used only if the server still has their sum. */
-async function shouldUseCachedRun(source: VisitSource, cachedRun: DailyVisits[]): Promise<boolean> {
-  const firstEntry = cachedRun[0];
-  const cachedTotal = sumDailyVisits(cachedRun);
-  // Up to one page of visits is reloaded in a single request, which no validation can undercut.
+async function shouldUseCachedDays(source: VisitSource, consecutiveDays: DailyVisits[]): Promise<boolean> {
+  const firstEntry = consecutiveDays[0];
+  const cachedTotal = sumDailyVisits(consecutiveDays);
+  // Up to one page of visits is reloaded in one request, which is no more than the validation takes.
   if (!firstEntry || cachedTotal <= VISIT_PAGE_SIZE) {
     return false;
   }
-  const range = getLocalDayRange(firstEntry.day, cachedRun.at(-1)?.day);
+  const range = getLocalDayRange(firstEntry.day, consecutiveDays.at(-1)?.day);
   return (await countVisits(source, range)) === cachedTotal;
 }
 

@@ -13,7 +13,8 @@ export function addVisitsToBreakdown(breakdown: VisitBreakdown, visits: Visit[])
 
   function addCounts(dimension: BreakdownDimension): VisitCounts {
     const counts = new Map(breakdown.counts[dimension]);
-    for (const { [dimension]: value } of visitClasses) {
+    for (const visitClass of visitClasses) {
+      const value = visitClass[dimension];
       counts.set(value, (counts.get(value) ?? 0) + 1);
     }
     return counts;
