@@ -43,7 +43,7 @@ export function useVisitBreakdown({
       runServerRequest(
         async client =>
           storeBreakdown(await loadVisitBreakdown({ client, scope }, getRecentRange(new Date(), dayCount))),
-        { signal, isSlowQuery: true },
+        { signal, verifiesOutage: true },
       ),
     [scope, dayCount, storeBreakdown],
   );
@@ -63,7 +63,7 @@ export function useVisitBreakdown({
           storeBreakdown(await extendVisitBreakdown({ client, scope }, extensionBase, storePage));
           setExtension(null);
         },
-        { signal, isSlowQuery: true },
+        { signal, verifiesOutage: true },
       );
   }, [scope, extensionBase, storeBreakdown]);
   const extensionRequest = useFocusedRequest(loadFurtherPages);

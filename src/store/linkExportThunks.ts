@@ -20,7 +20,7 @@ export function downloadAllLinks(
     }
     const search = planLinkSearch(query, server);
     return dispatch(
-      runServerRequest(client => listAllLinks(client, search, onProgress), { signal, isSlowQuery: true }),
+      runServerRequest(client => listAllLinks(client, search, onProgress), { signal, verifiesOutage: true }),
     );
   };
 }

@@ -110,7 +110,7 @@ export function syncLinkCache(signal: AbortSignal): AppThunk<Promise<void>> {
         startOffset: 0,
         minimumEndOffset: MAX_CACHED_LINK_COUNT,
         signal,
-        isBackground: true,
+        verifiesOutage: true,
       }),
     );
     if (result.ok) {

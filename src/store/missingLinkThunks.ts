@@ -9,9 +9,9 @@ import { runServerRequest } from './runServerRequest';
 import type { AppThunk } from './types';
 
 export function loadMissingLinkVisitCount(signal: AbortSignal): AppThunk<Promise<Result<number>>> {
-  return runServerRequest(countMissingLinkVisits, { signal, isSlowQuery: true });
+  return runServerRequest(countMissingLinkVisits, { signal, verifiesOutage: true });
 }
 
 export function loadMissingLinkVisits(signal: AbortSignal): AppThunk<Promise<Result<Page<Visit>>>> {
-  return runServerRequest(downloadMissingLinkVisits, { signal, isSlowQuery: true });
+  return runServerRequest(downloadMissingLinkVisits, { signal, verifiesOutage: true });
 }

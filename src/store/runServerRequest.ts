@@ -13,12 +13,10 @@ export type ServerRequest<Value> = (client: ShlinkClient) => Promise<Value>;
 export interface ServerRequestOptions {
   signal?: AbortSignal;
   /**
-   * For a query that can time out or be cut off on a healthy server. Without a response, it marks
-   * the server unreachable only if a health check fails too.
+   * Without a response, marks the server unreachable only if a health check fails too. For background
+   * requests, and for queries that can time out or be cut off on a healthy server.
    */
-  isSlowQuery?: boolean;
-  /** For a request that the user does not wait for. It affects the status as a slow query does. */
-  isBackground?: boolean;
+  verifiesOutage?: boolean;
 }
 
 /**
@@ -27,7 +25,7 @@ export interface ServerRequestOptions {
  */
 export function runServerRequest<Value>(
   request: ServerRequest<Value>,
-  { signal, isSlowQuery = false, isBackground = false }: ServerRequestOptions = {},
+  { signal, verifiesOutage = false }: ServerRequestOptions = {},
 ): AppThunk<Promise<Result<Value>>> {
   return async (dispatch, getState, { connection }) => {
     if (!selectIsNetworkConnected(getState())) {
@@ -37,7 +35,7 @@ export function runServerRequest<Value>(
     const result = await dispatch(sendToActiveServer(request, signal));
 
     const evidence = getStatusEvidence(result);
-    if (evidence === 'noResponse' && (isSlowQuery || isBackground || record.hasLaterResponse())) {
+    if (evidence === 'noResponse' && (verifiesOutage || record.hasLaterResponse())) {
       void dispatch(checkServerHealth());
     } else {
       dispatch(applyStatusEvidence(evidence, record));

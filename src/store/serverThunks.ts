@@ -90,7 +90,7 @@ export function refreshServerDetails(signal: AbortSignal): AppThunk<Promise<void
     const result = await dispatch(
       runServerRequest(client => Promise.all([client.getHealth(), client.listDomains()]), {
         signal,
-        isBackground: true,
+        verifiesOutage: true,
       }),
     );
     if (id !== null && result.ok) {

@@ -22,7 +22,7 @@ export function loadServerTotals(signal?: AbortSignal): AppThunk<Promise<Result<
   return async dispatch => {
     dispatch(totalsRequested());
     const result = await dispatch(
-      runLinkRead(client => client.getVisitTotals(), { signal, isSlowQuery: true }),
+      runLinkRead(client => client.getVisitTotals(), { signal, verifiesOutage: true }),
     );
     if (result.ok) {
       dispatch(totalsLoaded({ value: result.value, fetchedAt: new Date().toISOString() }));
@@ -40,7 +40,7 @@ export function loadTopLinks(signal?: AbortSignal): AppThunk<Promise<Result<Shor
           const page = await client.listLinks({ sort: 'mostVisited', page: 1, pageSize: TOP_LINK_COUNT });
           return page.items.filter(link => link.totalVisits > 0);
         },
-        { signal, isSlowQuery: true },
+        { signal, verifiesOutage: true },
       ),
     );
     if (result.ok) {
@@ -73,7 +73,7 @@ export function loadVisitSeries({
           ]);
           return { scope, timeZone, days, previousTotal, fetchedAt: now.toISOString() };
         },
-        { signal, isSlowQuery: true },
+        { signal, verifiesOutage: true },
       ),
     );
     if (result.ok) {

@@ -15,7 +15,7 @@ interface TagRename {
 }
 
 export function loadTags(signal: AbortSignal): AppThunk<Promise<Result<TagSummary[]>>> {
-  return runLinkRead(listAllTags, { signal, isSlowQuery: true });
+  return runLinkRead(listAllTags, { signal, verifiesOutage: true });
 }
 
 export function renameTag({ oldName, newName, isUnconfirmed }: TagRename): AppThunk<Promise<Result<void>>> {

@@ -21,3 +21,7 @@ describe('suggestTags', () => {
     expect(suggestTags(serverTags, { tags: [], text: 'tag' })).toEqual(serverTags.slice(0, 6));
   });
 });
+
+it('suggests a tag that was renamed elsewhere to contain a space', () => {
+  expect(suggestTags(['My Tag'], { tags: [], text: 'my t' })).toEqual(['My Tag']);
+});

@@ -1,3 +1,4 @@
+import { containsSearchTerm } from './filterTags';
 import { normalizeTag } from './normalizeTags';
 import type { TagEntry } from './parseTags';
 
@@ -6,9 +7,7 @@ const MAX_SUGGESTION_COUNT = 6;
 /** An exact match comes first, then prefix matches, then other matches, each in the order of `serverTags`. */
 export function suggestTags(serverTags: readonly string[], entry: TagEntry): string[] {
   const searchTerm = normalizeTag(entry.text);
-  const matches = serverTags.filter(
-    tag => tag.toLowerCase().includes(searchTerm) && !entry.tags.includes(tag),
-  );
+  const matches = serverTags.filter(tag => containsSearchTerm(tag, searchTerm) && !entry.tags.includes(tag));
   const exactMatches = matches.filter(tag => tag === searchTerm);
   const prefixMatches = matches.filter(tag => tag.toLowerCase().startsWith(searchTerm));
 
