@@ -1,22 +1,12 @@
-// The chart library divides the axis into four or five intervals, and has no option for that.
-const MIN_INTERVAL_COUNT = 4;
-const MAX_INTERVAL_COUNT = 5;
+// The chart library chooses its own ticks. With these maximums, it has one in the middle and one at the top.
+const BASE_MAXIMUMS = [4, 8, 12, 20];
 
-interface ChartAxis {
-  maximum: number;
-  /** Every second tick of the chart library. */
-  gridValues: number[];
-}
-
-/** Returns an axis that reaches at least `peak`, with three round, whole-number grid values. */
-export function getChartAxis(peak: number): ChartAxis {
+/** Returns a round maximum of at least `peak`, whose half is a whole number. */
+export function getAxisMaximum(peak: number): number {
   for (let magnitude = 1; ; magnitude *= 10) {
-    const step = [magnitude, 2 * magnitude, 5 * magnitude].find(size => size * MAX_INTERVAL_COUNT >= peak);
-    if (step !== undefined) {
-      return {
-        maximum: step * Math.max(Math.ceil(peak / step), MIN_INTERVAL_COUNT),
-        gridValues: [0, 2 * step, 4 * step],
-      };
+    const baseMaximum = BASE_MAXIMUMS.find(candidate => candidate * magnitude >= peak);
+    if (baseMaximum !== undefined) {
+      return baseMaximum * magnitude;
     }
   }
 }

@@ -33,6 +33,12 @@ test("shows a day's values only while it is touched", async ({ page }) => {
   await expect(getTooltip(page)).toBeHidden();
 });
 
+test('labels zero, the middle and the top of the vertical axis', async ({ page }) => {
+  const labels = page.getByRole('img', { name: /^Daily visits/ }).getByText(/^\d+$/);
+
+  await expect(labels).toHaveText(['0', '100', '200']);
+});
+
 for (const fraction of [0.13, 0.52, 0.93]) {
   test(`keeps the tooltip on the screen and off a point at ${fraction} of the width`, async ({ page }) => {
     const pointX = await pressChart(page, fraction);

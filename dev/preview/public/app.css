@@ -61,6 +61,10 @@ div[style*='max-width']:has(> h1) + div > :last-child {
   margin-right: 16px;
 }
 
+div[style*='max-width'] > h1 {
+  margin-inline: 12px;
+}
+
 /* react-native-web draws a teal Material switch and ignores thumbColor while it is on. */
 div:has(> input[role='switch']) {
   width: 51px !important;

@@ -27,6 +27,6 @@ export function LinkDetailSkeleton(): React.JSX.Element {
 
 const styles = StyleSheet.create({
   container: { gap: spacingScale.xl, padding: metrics.screenMargin },
-  header: { flexDirection: 'row', gap: spacingScale.md },
+  header: { flexDirection: 'row', gap: spacingScale.md, marginBottom: -spacingScale.sm },
   texts: { flex: 1, gap: spacingScale.md },
 });

@@ -51,7 +51,7 @@ export function LinkOverview({ link, symbol, sharing }: LinkOverviewProps): Reac
           <AppText role="heading" variant="title" numberOfLines={4}>
             {getLinkTitle(link)}
           </AppText>
-          <ShortUrlText link={link} hostVariant="body" slugVariant="bodyStrong" />
+          <ShortUrlText link={link} hostVariant="body" slugVariant="bodyStrong" canWrap />
         </View>
         {symbol && (
           <PressableOpacity aria-label={t('linkDetail.qrCode.enlarge')} onPress={() => setIsSheetOpen(true)}>

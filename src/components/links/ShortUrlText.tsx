@@ -11,14 +11,17 @@ interface ShortUrlTextProps {
   slugVariant?: TextVariant;
   /** `false` inside a control, whose own label the screen reader speaks. */
   isAccessible?: boolean;
+  /** Moves the slug to a second line instead of truncating the host. */
+  canWrap?: boolean;
 }
 
-/** One line. The host is truncated first, and the slug only if it is wider than the line. */
+/** The host is truncated first, and the slug only if it is wider than the line. */
 export function ShortUrlText({
   link,
   hostVariant = 'caption',
   slugVariant = 'captionStrong',
   isAccessible = true,
+  canWrap = false,
 }: ShortUrlTextProps): React.JSX.Element {
   const { hostPart, shortCode } = splitShortUrl(link);
 
@@ -29,12 +32,17 @@ export function ShortUrlText({
       accessible={isAccessible}
       role="group"
       aria-label={`${hostPart}${shortCode}`}
-      style={styles.line}
+      style={[styles.line, canWrap && styles.wrappingLine]}
     >
       <AppText variant={hostVariant} color="textMuted" numberOfLines={1} style={styles.host}>
         {hostPart}
       </AppText>
-      <AppText variant={slugVariant} color="accent" numberOfLines={1} style={styles.slug}>
+      <AppText
+        variant={slugVariant}
+        color="accent"
+        numberOfLines={1}
+        style={canWrap ? styles.wrappingSlug : styles.slug}
+      >
         {shortCode}
       </AppText>
     </View>
@@ -43,6 +51,8 @@ export function ShortUrlText({
 
 const styles = StyleSheet.create({
   line: { maxWidth: '100%', flexDirection: 'row', alignItems: 'baseline' },
+  wrappingLine: { flexWrap: 'wrap' },
+  wrappingSlug: { maxWidth: '100%' },
   host: { flexShrink: 1 },
   slug: { maxWidth: '85%', flexShrink: 0 },
 });

@@ -7,15 +7,18 @@ import { LineChart, type CartesianChartTheme, type LineChartSeries } from 'react
 
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { useFormatters } from '../../hooks/useFormatters';
+import { metrics } from '../../styles/metrics';
 import type { Palette } from '../../styles/palette';
 import { spacingScale } from '../../styles/spacingScale';
 import { textStyles } from '../../styles/textStyles';
 import type { DailyVisits } from '../../types/statistics';
-import { getChartAxis } from '../../utils/chartAxis';
+import { getAxisMaximum } from '../../utils/chartAxis';
 import { getBusiestDay, sumDailyVisits } from '../../utils/dailyVisits';
 import { ChartTooltip } from './ChartTooltip';
 
 export const CHART_HEIGHT = 184;
+const LEFT_OVERHANG = spacingScale.sm;
+const RIGHT_OVERHANG = spacingScale.xs;
 
 /** The chart library requires an index signature, which a mapped type has and an interface lacks. */
 type ChartPoint = Pick<DailyVisits, keyof DailyVisits>;
@@ -32,10 +35,11 @@ export const VisitChart = memo(function VisitChart({ days }: VisitChartProps): R
   const [layoutWidth, setLayoutWidth] = useState<number | null>(null);
   const [selection, setSelection] = useState<{ index: number; x: number } | null>(null);
 
-  const width = layoutWidth ?? windowWidth;
+  const width = layoutWidth ?? windowWidth - 2 * metrics.screenMargin + LEFT_OVERHANG + RIGHT_OVERHANG;
   const selectedEntry = selection && days[selection.index];
   const lastIndex = days.length - 1;
-  const axis = getChartAxis(Math.max(...days.flatMap(({ human, bot }) => [human, bot])));
+  const axisMaximum = getAxisMaximum(Math.max(...days.flatMap(({ human, bot }) => [human, bot])));
+  const gridValues = [0, axisMaximum / 2, axisMaximum];
 
   function formatDay(entry: DailyVisits | undefined): string {
     return entry ? formatShortDate(parseISO(entry.day)) : '';
@@ -74,14 +78,14 @@ export const VisitChart = memo(function VisitChart({ days }: VisitChartProps): R
         legend={false}
         showDots={false}
         showHorizontalGridLines={false}
-        referenceLines={axis.gridValues.map(y => ({
+        referenceLines={gridValues.map(y => ({
           y,
           color: palette.separator,
           opacity: 1,
           strokeWidth: 1,
         }))}
-        yDomain={[0, axis.maximum]}
-        formatYLabel={value => (axis.gridValues.includes(value) ? formatCount(value) : '')}
+        yDomain={[0, axisMaximum]}
+        formatYLabel={value => (gridValues.includes(value) ? formatCount(value) : '')}
         labelStrategy="show"
         formatXLabel={formatAxisLabel}
         crosshair={{ color: palette.textMuted, strokeDasharray: [3, 3], strokeWidth: 1, opacity: 1 }}
@@ -125,8 +129,8 @@ const styles = StyleSheet.create({
   // The negative margins offset the padding that the library draws around the plot.
   container: {
     height: CHART_HEIGHT,
-    marginLeft: -spacingScale.sm,
-    marginRight: -spacingScale.xs,
+    marginLeft: -LEFT_OVERHANG,
+    marginRight: -RIGHT_OVERHANG,
     marginVertical: -spacingScale.sm,
   },
 });
