@@ -3,11 +3,17 @@ import { format } from 'node:util';
 
 import { configure } from '@testing-library/react-native';
 
+import { TOAST_DURATIONS_MS } from '../../src/constants/timeouts';
+import { ignoreTimeouts } from './ignoreTimeouts';
+
 // Generous, because a screen waits for real HTTP responses and the machine may be loaded.
 configure({ asyncUtilTimeout: 20_000 });
 
 // Each pending request listens to the connection's abort signal, and Node warns above 10 listeners.
 setMaxListeners(100);
+
+// On a loaded machine a toast could expire before a test has found it. Fake timers still expire it.
+ignoreTimeouts(Object.values(TOAST_DURATIONS_MS));
 
 let consoleOutput: string[] = [];
 

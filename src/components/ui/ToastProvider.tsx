@@ -2,11 +2,10 @@ import { useCallback, useEffect, useReducer, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import RootSiblingsManager, { RootSiblingParent } from 'react-native-root-siblings';
 
-import { ToastContext, type ShowToast, type ToastTone } from '../../contexts/ToastContext';
+import { TOAST_DURATIONS_MS } from '../../constants/timeouts';
+import { ToastContext, type ShowToast } from '../../contexts/ToastContext';
 import { Toast, type ToastProps } from './Toast';
 import { ToastHostCountContext } from './ToastHost';
-
-const TOAST_DURATIONS_MS: Record<ToastTone, number> = { success: 3_000, info: 4_000, error: 6_000 };
 
 interface ToastProviderProps {
   children: React.ReactNode;

@@ -1,6 +1,8 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { startFakeShlinkServer, type FakeShlinkServer } from '../../../dev/server/startFakeShlinkServer';
+import { TOAST_DURATIONS_MS } from '../../../src/constants/timeouts';
+import { ignoreTimeouts } from '../../support/ignoreTimeouts';
 import { createAppDriver, type AppDriver } from './createAppDriver';
 
 const EXPECTED_CONSOLE_ERRORS = [
@@ -19,6 +21,8 @@ export const test = baseTest.extend<{ server: FakeShlinkServer; app: AppDriver }
   },
 
   app: async ({ page, server }, provideFixture) => {
+    // On a loaded machine a toast could expire before a test has found it.
+    await page.addInitScript(ignoreTimeouts, Object.values(TOAST_DURATIONS_MS));
     const errors: string[] = [];
     page.on('pageerror', error => errors.push(error.stack ?? error.message));
     page.on('console', message => {
