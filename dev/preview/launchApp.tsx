@@ -16,6 +16,8 @@ export async function launchApp(root: Root, parameters: LaunchParameters): Promi
   const { scenario, sharedText } = parameters;
   document.body.classList.add('app');
   document.body.classList.toggle('framed', window !== window.parent);
+  // React Navigation would copy each screen's header title, which can be empty, to the page.
+  Object.defineProperty(document, 'title', { get: () => 'Linkperch preview', set: () => undefined });
   if (scenario) localStorage.clear();
 
   // The benchmark times a launch from this mark.
