@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
+import { metrics } from '../../styles/metrics';
 import { spacingScale } from '../../styles/spacingScale';
 import { mergeTags, splitTagText } from '../../utils/normalizeTags';
 import type { TagEntry } from '../../utils/parseTags';
@@ -72,7 +73,7 @@ export function TagInput({
               setHasBeenUsed(true);
             }}
             onBlur={() => setIsFocused(false)}
-            style={styles.input}
+            style={value.text === '' ? styles.emptyInput : styles.input}
           />
         </InputFrame>
       </FormField>
@@ -85,8 +86,10 @@ export function TagInput({
 
 const styles = StyleSheet.create({
   container: { gap: spacingScale.sm },
-  frame: { flexWrap: 'wrap', columnGap: spacingScale.sm },
+  frame: { flexWrap: 'wrap', alignContent: 'center', columnGap: spacingScale.sm },
   // Contains the part of the chip's touch target that extends beyond its pill.
   chip: { maxWidth: '100%', paddingVertical: 6 },
   input: { minWidth: 80 },
+  // Narrow, so that it seldom adds a blank line below the chips.
+  emptyInput: { minWidth: metrics.touchTarget },
 });
