@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { DEFAULT_LINK_QUERY } from '../../constants/defaultLinkQuery';
 import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
-import { useIsKeyboardOpen } from '../../hooks/useIsKeyboardOpen';
 import { useLinkExport } from '../../hooks/useLinkExport';
 import { selectLinkQuery } from '../../store/linkSelectors';
 import { queryChanged } from '../../store/linksSlice';
@@ -36,7 +35,6 @@ export function LinkFilterSheet({ isOpen, onClose, onSelectLinks }: LinkFilterSh
   const dispatch = useAppDispatch();
   const query = useAppSelector(selectLinkQuery);
   const isOffline = useAppSelector(selectIsOffline);
-  const isKeyboardOpen = useIsKeyboardOpen();
   const isKeyboardOpen = useIsKeyboardOpen();
   const [changes, setChanges] = useState<Partial<LinkQuery>>({});
   const [isExpanded, setIsExpanded] = useState(() => isQueryFiltered({ ...query, searchTerm: '', tags: [] }));
