@@ -1,6 +1,5 @@
-import { sha256 } from '@noble/hashes/sha2';
-import { bytesToHex } from '@noble/hashes/utils';
 import { createSelector } from '@reduxjs/toolkit';
+import { sha256 } from 'js-sha256';
 
 import { parseClipboardUrl } from '../utils/parseClipboardUrl';
 import { parseShortUrl } from '../utils/parseShortUrl';
@@ -39,7 +38,7 @@ export function readClipboardUrl(): AppThunk<Promise<void>> {
     const url = text === null ? null : parseClipboardUrl(text);
     // An open banner stays open although its URL is now the last offered one.
     if (url !== getState().session.clipboardUrl) {
-      const isNewUrl = url !== null && hashUrl(url) !== selectSettings(getState()).lastClipboardOffered;
+      const isNewUrl = url !== null && sha256(url) !== selectSettings(getState()).lastClipboardOffered;
       dispatch(clipboardUrlChanged(isNewUrl ? url : null));
     }
   };
@@ -47,10 +46,6 @@ export function readClipboardUrl(): AppThunk<Promise<void>> {
 
 export function recordClipboardOffer(url: string): AppThunk {
   return dispatch => {
-    dispatch(settingsChanged({ lastClipboardOffered: hashUrl(url) }));
+    dispatch(settingsChanged({ lastClipboardOffered: sha256(url) }));
   };
-}
-
-function hashUrl(url: string): string {
-  return bytesToHex(sha256(url));
 }
