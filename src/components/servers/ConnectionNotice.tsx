@@ -34,12 +34,12 @@ export function ConnectionNotice({ error, offlineMessage }: ConnectionNoticeProp
       />
     );
   }
-  if (isUnauthorized) {
+  if (isUnauthorized && (!error || error.kind === 'keyRejected' || error.kind === 'credentialsMissing')) {
     return (
       <NoticeBar
         tone="danger"
         icon="key-outline"
-        message={getErrorMessage(t, error?.kind === 'credentialsMissing' ? error : { kind: 'keyRejected' })}
+        message={getErrorMessage(t, error ?? { kind: 'keyRejected' })}
         action={{
           label: t('app.openSettings'),
           onPress: () => navigation.popTo('MainTabs', { screen: 'Settings' }),
