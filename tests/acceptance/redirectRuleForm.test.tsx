@@ -26,7 +26,7 @@ async function startRule(conditionType: string) {
 
 async function editGermanRule(rules) {
   const app = await openRules(server, rules);
-  await pressText('Language is de');
+  await pressText('Language is German');
   fillFields({ 'Send visitors to': NEW_URL });
   return app;
 }

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import { getCountryName } from '../../localization/getCountryName';
+import { getLanguageName } from '../../localization/getLanguageName';
 import type { RedirectCondition } from '../../types/redirectRules';
 import { BROWSERS, DEVICES, isKnownConditionType } from '../../utils/redirectConditions';
 
@@ -27,6 +28,9 @@ export function useConditionDescription(): (condition: RedirectCondition) => str
     const value = matchValue ?? '';
     if (type === 'geolocation-country-code') {
       return t(`redirectRules.descriptions.${type}`, { value: getCountryName(t, value) });
+    }
+    if (type === 'language') {
+      return t(`redirectRules.descriptions.${type}`, { value: getLanguageName(t, value) });
     }
     const isDate = (type === 'before-date' || type === 'after-date') && !Number.isNaN(Date.parse(value));
     return t(`redirectRules.descriptions.${type}`, {

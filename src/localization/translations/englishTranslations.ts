@@ -2,6 +2,7 @@ import app from './en/app.json';
 import common from './en/common.json';
 import countries from './en/countries.json';
 import errors from './en/errors.json';
+import languages from './en/languages.json';
 import linkDetail from './en/linkDetail.json';
 import linkForm from './en/linkForm.json';
 import links from './en/links.json';
@@ -18,6 +19,7 @@ export const englishTranslations = {
   common,
   countries,
   errors,
+  languages,
   linkDetail,
   linkForm,
   links,

@@ -2,6 +2,7 @@ import app from './de/app.json';
 import common from './de/common.json';
 import countries from './de/countries.json';
 import errors from './de/errors.json';
+import languages from './de/languages.json';
 import linkDetail from './de/linkDetail.json';
 import linkForm from './de/linkForm.json';
 import links from './de/links.json';
@@ -18,6 +19,7 @@ export const germanTranslations = {
   common,
   countries,
   errors,
+  languages,
   linkDetail,
   linkForm,
   links,

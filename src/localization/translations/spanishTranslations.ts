@@ -2,6 +2,7 @@ import app from './es/app.json';
 import common from './es/common.json';
 import countries from './es/countries.json';
 import errors from './es/errors.json';
+import languages from './es/languages.json';
 import linkDetail from './es/linkDetail.json';
 import linkForm from './es/linkForm.json';
 import links from './es/links.json';
@@ -18,6 +19,7 @@ export const spanishTranslations = {
   common,
   countries,
   errors,
+  languages,
   linkDetail,
   linkForm,
   links,

@@ -78,7 +78,7 @@ export const redirectRuleScenes: Scene[] = [
     name: 'rules-edit',
     prepare: async context => {
       await openRules(context);
-      await getButton(context.page, /^Language is de/).click();
+      await getButton(context.page, /^Language is German/).click();
       await expect(getButton(context.page, 'Save')).toBeVisible();
     },
   },
