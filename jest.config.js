@@ -23,4 +23,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+  // A worker's heap grows with every test file, and Jest kills a worker that takes over 500 ms to exit.
+  workerIdleMemoryLimit: '500MB',
+};
