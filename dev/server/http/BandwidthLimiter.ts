@@ -1,5 +1,5 @@
 import { performance } from 'node:perf_hooks';
-import { sleep } from './FaultRegistry';
+import { waitForDelay } from './FaultRegistry';
 
 /** Timers fire late. Without this allowance each chunk would add that error and lower the throughput. */
 const TIMER_TOLERANCE_MS = 3;
@@ -12,6 +12,6 @@ export class BandwidthLimiter {
     const nowMs = performance.now();
     const startMs = nowMs - this.busyUntilMs > TIMER_TOLERANCE_MS ? nowMs : this.busyUntilMs;
     this.busyUntilMs = startMs + (byteCount * 8 * 1000) / bitsPerSecond;
-    await sleep(this.busyUntilMs - nowMs, signal);
+    await waitForDelay(this.busyUntilMs - nowMs, signal);
   }
 }

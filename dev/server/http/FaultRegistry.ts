@@ -36,7 +36,7 @@ function createGate(): { opened: Promise<void>; open: () => void } {
 }
 
 /** Resolves after `delayMs`, or as soon as `signal` aborts. */
-export async function sleep(delayMs: number, signal: AbortSignal): Promise<void> {
+export async function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
   if (delayMs > 0) {
     await setTimeout(delayMs, undefined, { signal }).catch(() => undefined);
   }
@@ -59,7 +59,7 @@ export class FaultRegistry {
     const { opened } = this.clearGate;
     this.pauseRules.push({
       hold: delay,
-      waitForEnd: signal => Promise.race([sleep(delay.delayMs, signal), opened]),
+      waitForEnd: signal => Promise.race([waitForDelay(delay.delayMs, signal), opened]),
     });
   }
 

@@ -5,7 +5,7 @@ import type { ServerContext } from '../ServerContext';
 import type { LoggedRequest } from '../types';
 import { BandwidthLimiter } from './BandwidthLimiter';
 import { createFailureReply } from './createFailureReply';
-import { sleep } from './FaultRegistry';
+import { waitForDelay } from './FaultRegistry';
 import { parseRequest } from './parseRequest';
 import { ProblemError, type Reply } from './replies';
 
@@ -57,7 +57,7 @@ export class RequestDispatcher {
     const failure = faults.takeFailure(logEntry);
     const responsePause = Promise.all([
       faults.waitForPauses(logEntry, false, signal),
-      sleep(settings.latencyMs, signal),
+      waitForDelay(settings.latencyMs, signal),
     ]);
 
     await faults.waitForPauses(logEntry, true, signal);
@@ -113,7 +113,7 @@ export class RequestDispatcher {
 
     if (resetsMidBody) {
       // A reset discards data that the client has not read yet, including the headers.
-      await sleep(MID_BODY_PAUSE_MS, signal);
+      await waitForDelay(MID_BODY_PAUSE_MS, signal);
       response.req.socket.resetAndDestroy();
     } else if (!signal.aborted) {
       response.end();
