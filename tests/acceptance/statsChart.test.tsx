@@ -1,5 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Text as SvgText } from 'react-native-svg';
 
+import { getAxisTicks } from '../../src/utils/chartAxis';
 import { formatApiDate } from '../../src/utils/formatApiDate';
 import { getRecentRange } from '../../src/utils/localDays';
 import { setClock } from '../support/clock';
@@ -41,6 +43,19 @@ it.each([
 
   expect(await screen.findByText(expectedTotal)).toBeOnTheScreen();
 });
+
+it.each([4, 6, 8, 12, 15, 20, 30, 60, 150, 300])(
+  'labels every tick of the axis for a peak of %d',
+  async peak => {
+    server.addVisits('sale', { count: peak, date: getDaysAgo(3), isBot: false });
+
+    await renderStatsTab(server);
+
+    const chart = await screen.findByLabelText(/^Daily visits/);
+    const labels = chart.findAllByType(SvgText).map(label => label.props.children);
+    expect(labels.filter(label => /^\d+$/.test(label))).toEqual(getAxisTicks(peak).map(String));
+  },
+);
 
 it('describes the chart to a screen reader', async () => {
   server.addVisits('sale', { count: 2, date: getDaysAgo(20) });

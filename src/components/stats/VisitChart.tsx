@@ -12,7 +12,7 @@ import type { Palette } from '../../styles/palette';
 import { spacingScale } from '../../styles/spacingScale';
 import { textStyles } from '../../styles/textStyles';
 import type { DailyVisits } from '../../types/statistics';
-import { getAxisMaximum } from '../../utils/chartAxis';
+import { getAxisTicks } from '../../utils/chartAxis';
 import { getBusiestDay, sumDailyVisits } from '../../utils/dailyVisits';
 import { ChartTooltip } from './ChartTooltip';
 
@@ -38,8 +38,7 @@ export const VisitChart = memo(function VisitChart({ days }: VisitChartProps): R
   const width = layoutWidth ?? windowWidth - 2 * metrics.screenMargin + LEFT_OVERHANG + RIGHT_OVERHANG;
   const selectedEntry = selection && days[selection.index];
   const lastIndex = days.length - 1;
-  const axisMaximum = getAxisMaximum(Math.max(...days.flatMap(({ human, bot }) => [human, bot])));
-  const gridValues = [0, axisMaximum / 2, axisMaximum];
+  const axisTicks = getAxisTicks(Math.max(...days.flatMap(({ human, bot }) => [human, bot])));
 
   function formatDay(entry: DailyVisits | undefined): string {
     return entry ? formatShortDate(parseISO(entry.day)) : '';
@@ -78,14 +77,14 @@ export const VisitChart = memo(function VisitChart({ days }: VisitChartProps): R
         legend={false}
         showDots={false}
         showHorizontalGridLines={false}
-        referenceLines={gridValues.map(y => ({
+        referenceLines={axisTicks.map(y => ({
           y,
           color: palette.separator,
           opacity: 1,
           strokeWidth: 1,
         }))}
-        yDomain={[0, axisMaximum]}
-        formatYLabel={value => (gridValues.includes(value) ? formatCount(value) : '')}
+        yDomain={[0, Math.max(...axisTicks)]}
+        formatYLabel={value => (axisTicks.includes(value) ? formatCount(value) : '')}
         labelStrategy="show"
         formatXLabel={formatAxisLabel}
         crosshair={{ color: palette.textMuted, strokeDasharray: [3, 3], strokeWidth: 1, opacity: 1 }}
