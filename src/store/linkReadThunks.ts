@@ -52,12 +52,14 @@ export function loadLinkList(signal: AbortSignal, minimumEndOffset = 0): AppThun
   };
 }
 
+/** Appends a page, or reloads all rows with it if they have moved on the server since they were loaded. */
 export function loadNextLinkPage(signal: AbortSignal): AppThunk<Promise<Result<LinkScan>>> {
   return async (dispatch, getState) => {
     const { query, list, viewedSavedRowCount } = getState().links;
     if (!list) {
       return CANCELLED;
     }
+    // The user has scrolled further in the saved copy than the server's rows reach.
     const missingRowCount = viewedSavedRowCount - list.keys.length;
     if (missingRowCount > 0) {
       return dispatch(loadLinkList(signal, list.endOffset + missingRowCount));
@@ -68,14 +70,11 @@ export function loadNextLinkPage(signal: AbortSignal): AppThunk<Promise<Result<L
     );
 
     const { query: currentQuery, list: currentList, writeCount } = getState().links;
-    if (currentQuery !== query || currentList?.endOffset !== list.endOffset) {
+    const isPageOutdated = currentQuery !== query || currentList?.endOffset !== list.endOffset;
+    if (isPageOutdated) {
       return CANCELLED;
     }
-    // Shlink answers 500 when deletions have moved the page past the end.
-    const hasListShifted = result.ok
-      ? currentList.writeCount !== writeCount || !isListContinuation(currentList, result.value)
-      : result.error.kind === 'serverError';
-    if (hasListShifted) {
+    if (hasListShifted(currentList, result, writeCount)) {
       return dispatch(loadLinkList(signal, minimumEndOffset));
     }
     if (result.ok) {
@@ -159,10 +158,16 @@ function requestScan({
   };
 }
 
-/** A changed total or a repeated link means that rows moved between the pages, so some would be skipped. */
-function isListContinuation(list: LinkList, scan: LinkScan): boolean {
+/** Shlink pages by offset, so appending `nextPage` after rows have moved would skip or repeat some. */
+function hasListShifted(list: LinkList, nextPage: Result<LinkScan>, writeCount: number): boolean {
+  if (!nextPage.ok) {
+    // Shlink answers 500 when deletions have moved the page past the end.
+    return nextPage.error.kind === 'serverError';
+  }
   const loadedKeys = new Set(list.keys);
   return (
-    scan.totalRowCount === list.totalRowCount && !scan.links.some(link => loadedKeys.has(getLinkKey(link)))
+    writeCount !== list.writeCount ||
+    nextPage.value.totalRowCount !== list.totalRowCount ||
+    nextPage.value.links.some(link => loadedKeys.has(getLinkKey(link)))
   );
 }

@@ -3,7 +3,8 @@ import type { DailyVisits, VisitBreakdown, VisitSample } from '../../../types/st
 import { getLatestConsecutiveDays, getVisitDay, sortByDay, sumDailyVisits } from '../../../utils/dailyVisits';
 import { getLocalDay, getLocalDayRange, getRecentRange, listLocalDays } from '../../../utils/localDays';
 import { aggregateRemainingPages, aggregateSample, isAggregateComplete } from './aggregateVisits';
-import { completeDailyVisits, countDailyVisits } from './countDailyVisits';
+import { completeDailyVisits } from './completeDailyVisits';
+import { countDailyVisits } from './countDailyVisits';
 import { countVisits, type VisitSource } from './countVisits';
 import { planRemainingLoad } from './downloadCost';
 import { downloadVisitSample } from './downloadVisits';
