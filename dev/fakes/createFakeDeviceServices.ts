@@ -8,7 +8,7 @@ import { createFakeDialogs, type FakeDialogs } from './createFakeDialogs';
 import { createFakeHaptics, type FakeHaptics } from './createFakeHaptics';
 import { createFakeLifecycle, type FakeLifecycle } from './createFakeLifecycle';
 import { createFakeLinking, type FakeLinking } from './createFakeLinking';
-import { createFakeLocale, type FakeLocale } from './createFakeLocale';
+import { createFakeLocale } from './createFakeLocale';
 import { createFakePhotoLibrary, type FakePhotoLibrary } from './createFakePhotoLibrary';
 import { createFakeSharedStorage, type FakeSharedStorage } from './createFakeSharedStorage';
 import { createFakeSharing, type FakeSharing } from './createFakeSharing';
@@ -31,6 +31,7 @@ export interface FakeDeviceOptions {
   initialUrl?: string | null;
   isConnected?: boolean;
   languageTags?: string[];
+  is24HourClock?: boolean;
 }
 
 export interface FakeDeviceServices extends DeviceServices {
@@ -45,7 +46,6 @@ export interface FakeDeviceServices extends DeviceServices {
   sharing: FakeSharing;
   photoLibrary: FakePhotoLibrary;
   haptics: FakeHaptics;
-  locale: FakeLocale;
   appearance: FakeAppearance;
   storedEntries: StoredEntries;
   /** Simulates termination: after `writeCount` more writes to any storage, no write is applied or settles. */
@@ -78,7 +78,7 @@ export function createFakeDeviceServices(options: FakeDeviceOptions = {}): FakeD
     sharing: createFakeSharing(),
     photoLibrary: createFakePhotoLibrary(),
     haptics: createFakeHaptics(),
-    locale: createFakeLocale(options.languageTags),
+    locale: createFakeLocale(options.languageTags, options.is24HourClock),
     appearance: createFakeAppearance(options.colorScheme),
     appVersion,
     createUuid,

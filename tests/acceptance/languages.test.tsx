@@ -74,6 +74,20 @@ it.each([
   expect(await screen.findByText(expectedDate)).toBeOnTheScreen();
 });
 
+it.each([
+  [false, /, 11:59\sPM$/],
+  [true, /, 23:59$/],
+])(
+  "if the phone's 24-hour clock is %s, Detail shows the expiry as %s",
+  async (is24HourClock, expectedTime) => {
+    server.addLink({ shortCode: 'sale', validUntil: new Date(2099, 2, 31, 23, 59) });
+
+    await renderConnectedApp(server, { is24HourClock, initialUrl: 'app://links/sale' });
+
+    expect(await screen.findByText(expectedTime)).toBeOnTheScreen();
+  },
+);
+
 describe.each([
   { languageTag: 'de-DE', tabName: 'Länder', countryName: 'Deutschland' },
   { languageTag: 'es-ES', tabName: 'País', countryName: 'Alemania' },
