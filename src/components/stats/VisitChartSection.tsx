@@ -3,16 +3,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { CHART_DAY_COUNTS } from '../../constants/statistics';
 import type { VisitStatistics } from '../../hooks/useVisitStatistics';
-import { cornerRadius } from '../../styles/cornerRadius';
 import { spacingScale } from '../../styles/spacingScale';
 import { ProgressBar } from '../ui/ProgressBar';
 import { Section } from '../ui/Section';
 import { SegmentedControl } from '../ui/SegmentedControl';
-import { Skeleton } from '../ui/Skeleton';
 import { SkeletonGroup } from '../ui/SkeletonGroup';
 import { PeriodSummary } from './PeriodSummary';
 import { SectionStatus } from './SectionStatus';
-import { CHART_HEIGHT, VisitChart } from './VisitChart';
+import { VisitChart } from './VisitChart';
+import { VisitChartSkeleton } from './VisitChartSkeleton';
 
 interface VisitChartSectionProps {
   statistics: VisitStatistics;
@@ -41,9 +40,8 @@ export function VisitChartSection({ statistics }: VisitChartSectionProps): React
               <VisitChart days={series.days} />
             </>
           ) : (
-            <SkeletonGroup style={styles.content}>
-              <Skeleton width={120} height={22} />
-              <Skeleton height={CHART_HEIGHT - spacingScale.lg} radius={cornerRadius.group} />
+            <SkeletonGroup>
+              <VisitChartSkeleton />
             </SkeletonGroup>
           )}
           {progress !== null && (
