@@ -6,8 +6,8 @@ import { useToast } from '../contexts/ToastContext';
 import { getErrorMessage } from '../localization/getErrorMessage';
 import { deleteLink } from '../store/linkWriteThunks';
 import type { ShortLink } from '../types/links';
-import { getLinkKey } from '../utils/getLinkKey';
-import { stripUrlScheme } from '../utils/urlDisplay';
+import { getLinkKey } from '../utils/links/getLinkKey';
+import { stripUrlScheme } from '../utils/urls/urlDisplay';
 import { useAppDispatch } from './useAppStore';
 
 /**

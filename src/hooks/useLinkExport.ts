@@ -6,8 +6,8 @@ import { getErrorMessage } from '../localization/getErrorMessage';
 import { downloadAllLinks } from '../store/linkExportThunks';
 import type { LinkQuery, ShortLink } from '../types/links';
 import type { Progress } from '../types/progress';
-import { formatLinksCsv } from '../utils/formatLinksCsv';
-import { getLocalDay } from '../utils/localDays';
+import { formatLinksCsv } from '../utils/links/formatLinksCsv';
+import { getLocalDay } from '../utils/visits/localDays';
 import { useAbortableTask } from './useAbortableTask';
 import { useAppDispatch } from './useAppStore';
 

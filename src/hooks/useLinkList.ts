@@ -12,7 +12,7 @@ import {
 import { selectIsOffline } from '../store/serversSlice';
 import type { ShlinkError } from '../types/errors';
 import type { LinkQuery, ShortLink } from '../types/links';
-import { isQueryFiltered } from '../utils/linkQuery';
+import { isQueryFiltered } from '../utils/links/linkQuery';
 import { useAppDispatch, useAppSelector } from './useAppStore';
 import { useFocusedRequest } from './useFocusedRequest';
 import { useRequest } from './useRequest';

@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
 import type { ShortLink } from '../types/links';
-import { getLinkKey } from '../utils/getLinkKey';
+import { getLinkKey } from '../utils/links/getLinkKey';
 
 export interface LinkSelection {
   /** `null` outside selection mode. */

@@ -1,5 +1,5 @@
 import type { LinkState, ShortLink } from '../types/links';
-import { getLinkState } from '../utils/getLinkState';
+import { getLinkState } from '../utils/links/getLinkState';
 import { useAppSelector } from './useAppStore';
 
 /** Reads the clock on every store update, so a refresh changes the state although `link` is unchanged. */

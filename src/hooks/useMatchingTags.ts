@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TagSummary } from '../types/links';
-import { filterTags } from '../utils/filterTags';
+import { filterTags } from '../utils/tags/filterTags';
 
 /** Sorts in the app's language, because the server's order depends on its database's collation. */
 export function useMatchingTags(tags: TagSummary[], searchText: string): TagSummary[] {

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useDeviceServices } from '../contexts/DeviceServicesContext';
 import { readServerCredentials } from '../store/serverCredentials';
 import { selectServers } from '../store/serversSlice';
-import type { SavedServer } from '../utils/parseServerForm';
+import type { SavedServer } from '../utils/servers/parseServerForm';
 import { useAppSelector } from './useAppStore';
 
 /**

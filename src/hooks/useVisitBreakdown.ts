@@ -5,7 +5,7 @@ import { runServerRequest } from '../store/runServerRequest';
 import type { ShlinkError } from '../types/errors';
 import type { VisitBreakdown } from '../types/statistics';
 import type { VisitScope } from '../types/visits';
-import { getRecentRange } from '../utils/localDays';
+import { getRecentRange } from '../utils/visits/localDays';
 import type { BreakdownCache } from './useBreakdownCache';
 import { useFocusedRequest } from './useFocusedRequest';
 import type { RequestThunkFactory } from './useRequest';

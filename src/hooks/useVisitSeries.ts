@@ -5,7 +5,7 @@ import { loadVisitSeries } from '../store/statsThunks';
 import type { ShlinkError } from '../types/errors';
 import type { VisitBreakdown, VisitSeries } from '../types/statistics';
 import type { VisitScope } from '../types/visits';
-import { findCachedSeries, getScopeKey } from '../utils/visitSeries';
+import { findCachedSeries, getScopeKey } from '../utils/visits/visitSeries';
 import { useAppSelector } from './useAppStore';
 import { useFocusedRequest } from './useFocusedRequest';
 

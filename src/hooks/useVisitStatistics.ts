@@ -3,7 +3,7 @@ import { useMemo, useState } from 'react';
 import { DEFAULT_CHART_DAY_COUNT } from '../constants/statistics';
 import type { ChartDayCount } from '../types/statistics';
 import type { VisitScope } from '../types/visits';
-import { getScopeKey } from '../utils/visitSeries';
+import { getScopeKey } from '../utils/visits/visitSeries';
 import { useBreakdownCache } from './useBreakdownCache';
 import { useVisitBreakdown, type VisitBreakdownState } from './useVisitBreakdown';
 import { useVisitSeries, type VisitSeriesState } from './useVisitSeries';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import type { ShlinkError } from '../types/errors';
-import { MINIMUM_SERVER_VERSION } from '../utils/serverFeatures';
+import { MINIMUM_SERVER_VERSION } from '../utils/servers/serverFeatures';
 
 export function getErrorMessage(t: TFunction, error: ShlinkError): string {
   switch (error.kind) {

@@ -11,10 +11,10 @@ import { selectSettings } from '../store/settingsSlice';
 import type { Result } from '../types/errors';
 import type { ShortLink } from '../types/links';
 import type { RootScreenProps, RootStackParamList } from '../types/navigation';
-import { getLinkChanges } from '../utils/getLinkChanges';
-import { DEFAULT_LINK_FIELDS, getLinkFormValues, type LinkFormValues } from '../utils/linkFormValues';
-import type { ParsedLinkForm } from '../utils/parseLinkForm';
-import { parseLongUrl } from '../utils/parseLongUrl';
+import { getLinkChanges } from '../utils/links/getLinkChanges';
+import { DEFAULT_LINK_FIELDS, getLinkFormValues, type LinkFormValues } from '../utils/links/linkFormValues';
+import type { ParsedLinkForm } from '../utils/links/parseLinkForm';
+import { parseLongUrl } from '../utils/urls/parseLongUrl';
 
 function getInitialValues({
   url = '',

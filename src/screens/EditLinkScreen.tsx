@@ -11,10 +11,10 @@ import { updateLink } from '../store/linkWriteThunks';
 import type { Result } from '../types/errors';
 import type { LinkFields, ShortLink } from '../types/links';
 import type { RootScreenProps } from '../types/navigation';
-import { getLinkChanges } from '../utils/getLinkChanges';
 import { isInconclusiveError } from '../utils/isInconclusiveError';
-import { getLinkFormValues } from '../utils/linkFormValues';
-import type { ParsedLinkForm } from '../utils/parseLinkForm';
+import { getLinkChanges } from '../utils/links/getLinkChanges';
+import { getLinkFormValues } from '../utils/links/linkFormValues';
+import type { ParsedLinkForm } from '../utils/links/parseLinkForm';
 
 export function EditLinkScreen({ navigation, route }: RootScreenProps<'EditLink'>): React.JSX.Element {
   const { t } = useTranslation();

@@ -19,7 +19,7 @@ import { useRootNavigation } from '../hooks/useRootNavigation';
 import { selectClipboardOffer } from '../store/clipboardOffer';
 import { selectLinkQuery } from '../store/linkSelectors';
 import { selectIsOffline } from '../store/serversSlice';
-import { isQueryFiltered } from '../utils/linkQuery';
+import { isQueryFiltered } from '../utils/links/linkQuery';
 
 export function LinksScreen(): React.JSX.Element {
   const { t } = useTranslation();

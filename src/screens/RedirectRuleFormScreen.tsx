@@ -9,8 +9,8 @@ import { TextField } from '../components/ui/TextField';
 import { useDiscardConfirmation } from '../hooks/useDiscardConfirmation';
 import type { RootScreenProps } from '../types/navigation';
 import type { RedirectRule } from '../types/redirectRules';
-import { parseRuleDraft } from '../utils/parseRuleDraft';
-import { isSameRule } from '../utils/redirectRules';
+import { parseRuleDraft } from '../utils/redirectRules/parseRuleDraft';
+import { isSameRule } from '../utils/redirectRules/redirectRules';
 
 const EMPTY_RULE: RedirectRule = { longUrl: '', conditions: [] };
 

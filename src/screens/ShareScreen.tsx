@@ -13,7 +13,7 @@ import { useAppDispatch, useAppSelector } from '../hooks/useAppStore';
 import { selectActiveServer } from '../store/serversSlice';
 import { selectStartupStatus } from '../store/sessionSlice';
 import { restoreStoredState } from '../store/startupThunks';
-import { extractUrl } from '../utils/extractUrl';
+import { extractUrl } from '../utils/urls/extractUrl';
 
 interface ShareScreenProps {
   sharedText: string;

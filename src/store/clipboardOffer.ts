@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { sha256 } from 'js-sha256';
 
-import { parseClipboardUrl } from '../utils/parseClipboardUrl';
-import { parseShortUrl } from '../utils/parseShortUrl';
+import { parseClipboardUrl } from '../utils/urls/parseClipboardUrl';
+import { parseShortUrl } from '../utils/urls/parseShortUrl';
 import { selectActiveServer, selectIsOffline } from './serversSlice';
 import { clipboardUrlChanged } from './sessionSlice';
 import { selectSettings, settingsChanged } from './settingsSlice';

@@ -1,7 +1,7 @@
 import type { Result, ShlinkError } from '../types/errors';
 import type { ShortLink } from '../types/links';
 import type { TaskOptions } from '../types/progress';
-import { parseTags, type TagsErrorCode } from '../utils/parseTags';
+import { parseTags, type TagsErrorCode } from '../utils/tags/parseTags';
 import { bulkOperationFinished, bulkOperationStarted } from './activityActions';
 import { loadLink } from './linkReadThunks';
 import { deleteLink, updateLink } from './linkWriteThunks';

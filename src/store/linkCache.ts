@@ -1,9 +1,9 @@
 import { original } from '@reduxjs/toolkit';
 
 import type { ShortLink } from '../types/links';
-import { findOldestLink } from '../utils/findOldestLink';
-import { getLinkKey } from '../utils/getLinkKey';
-import { compareLinks, matchesQuery } from '../utils/linkQuery';
+import { findOldestLink } from '../utils/links/findOldestLink';
+import { getLinkKey } from '../utils/links/getLinkKey';
+import { compareLinks, matchesQuery } from '../utils/links/linkQuery';
 import type { CompletedScan, LinkList, LinksState } from './linksSlice';
 
 export function hasMoreRows({ endOffset, totalRowCount }: LinkList | CompletedScan): boolean {

@@ -6,7 +6,7 @@ import { planLinkSearch } from '../services/shlink/planLinkSearch';
 import { scanLinks, type LinkScan } from '../services/shlink/scanLinks';
 import type { Result } from '../types/errors';
 import type { LinkIdentifier, LinkQuery, ShortLink } from '../types/links';
-import { getLinkKey } from '../utils/getLinkKey';
+import { getLinkKey } from '../utils/links/getLinkKey';
 import { selectIsShowingSavedCopy } from './linkSelectors';
 import {
   cacheSynced,

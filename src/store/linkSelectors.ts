@@ -1,8 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
 
 import type { LinkIdentifier, LinkQuery, ShortLink, TagSummary } from '../types/links';
-import { getLinkKey } from '../utils/getLinkKey';
-import { matchesQuery, sortLinks } from '../utils/linkQuery';
+import { getLinkKey } from '../utils/links/getLinkKey';
+import { matchesQuery, sortLinks } from '../utils/links/linkQuery';
 import { hasMoreRows, isListBehindViewport } from './linkCache';
 import { selectIsOffline } from './serversSlice';
 import { selectSyncCount } from './sessionSlice';

@@ -2,8 +2,8 @@ import { SUCCEEDED } from '../constants/results';
 import { recoverCreatedLink } from '../services/shlink/recoverCreatedLink';
 import type { Result, ShlinkError } from '../types/errors';
 import type { LinkChanges, LinkDraft, LinkIdentifier, ShortLink } from '../types/links';
-import { getLinkKey } from '../utils/getLinkKey';
 import { isInconclusiveError } from '../utils/isInconclusiveError';
+import { getLinkKey } from '../utils/links/getLinkKey';
 import { loadLink } from './linkReadThunks';
 import {
   createConfirmed,

@@ -3,8 +3,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { DEFAULT_LINK_QUERY } from '../constants/defaultLinkQuery';
 import type { LinkScan } from '../services/shlink/scanLinks';
 import type { LinkIdentifier, LinkQuery, ShortLink } from '../types/links';
-import { getLinkKey } from '../utils/getLinkKey';
-import { isQueryFiltered } from '../utils/linkQuery';
+import { getLinkKey } from '../utils/links/getLinkKey';
+import { isQueryFiltered } from '../utils/links/linkQuery';
 import {
   getOriginalEntities,
   isListBehindViewport,

@@ -1,7 +1,7 @@
 import type { Result } from '../types/errors';
 import type { LinkIdentifier } from '../types/links';
 import type { RedirectRule } from '../types/redirectRules';
-import { isSameRuleList } from '../utils/redirectRules';
+import { isSameRuleList } from '../utils/redirectRules/redirectRules';
 import { runServerRequest } from './runServerRequest';
 import type { AppThunk } from './types';
 

@@ -2,7 +2,7 @@ import { CANCELLED } from '../constants/results';
 import { settleRequest } from '../services/shlink/settleRequest';
 import type { Result } from '../types/errors';
 import type { ShlinkClient } from '../types/shlinkClient';
-import { getNextStatus, getStatusEvidence, type StatusEvidence } from '../utils/serverStatus';
+import { getNextStatus, getStatusEvidence, type StatusEvidence } from '../utils/servers/serverStatus';
 import type { RequestRecord } from './createActiveConnection';
 import { selectActiveServer, selectActiveServerId, serverUpdated } from './serversSlice';
 import { selectIsNetworkConnected } from './sessionSlice';

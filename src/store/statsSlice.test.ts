@@ -1,7 +1,7 @@
 import { MAX_STORED_VALUE_BYTES } from '../constants/limits';
 import { MAX_CACHED_SERIES_COUNT } from '../constants/statistics';
 import type { VisitSeries } from '../types/statistics';
-import { listLocalDays } from '../utils/localDays';
+import { listLocalDays } from '../utils/visits/localDays';
 import { linkRemoved } from './linksSlice';
 import { storedStatsSchema } from './persistence/storedSchemas';
 import { activeServerChanged } from './serversSlice';

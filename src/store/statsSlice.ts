@@ -4,8 +4,8 @@ import { MAX_CACHED_SERIES_COUNT } from '../constants/statistics';
 import type { ShortLink } from '../types/links';
 import type { TopLink, VisitSeries } from '../types/statistics';
 import type { VisitTotals } from '../types/visits';
-import { getLinkKey } from '../utils/getLinkKey';
-import { getScopeKey } from '../utils/visitSeries';
+import { getLinkKey } from '../utils/links/getLinkKey';
+import { getScopeKey } from '../utils/visits/visitSeries';
 import { linkRemoved, linkSaved, linksReceived } from './linksSlice';
 import { activeServerChanged } from './serversSlice';
 

@@ -5,7 +5,7 @@ import type { Result } from '../types/errors';
 import type { ShortLink } from '../types/links';
 import type { VisitSeries } from '../types/statistics';
 import type { VisitScope, VisitTotals } from '../types/visits';
-import { getCachedFinishedDays, getScopeKey } from '../utils/visitSeries';
+import { getCachedFinishedDays, getScopeKey } from '../utils/visits/visitSeries';
 import { topLinksRequested, totalsRequested } from './activityActions';
 import { linksReceived } from './linksSlice';
 import { runLinkRead } from './runLinkRead';

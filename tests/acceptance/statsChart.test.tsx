@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Text as SvgText } from 'react-native-svg';
 
-import { getAxisTicks } from '../../src/utils/chartAxis';
 import { formatApiDate } from '../../src/utils/formatApiDate';
-import { getRecentRange } from '../../src/utils/localDays';
+import { getAxisTicks } from '../../src/utils/visits/chartAxis';
+import { getRecentRange } from '../../src/utils/visits/localDays';
 import { setClock } from '../support/clock';
 import { relaunchApp } from '../support/renderApp';
 import { setUpFakeServer } from '../support/setUpFakeServer';

@@ -6,7 +6,7 @@ import { listAllTags } from '../../src/services/shlink/listAllTags';
 import { ShlinkRequestError } from '../../src/services/shlink/ShlinkRequestError';
 import type { LinkDraft, ShortLink } from '../../src/types/links';
 import type { ShlinkClient } from '../../src/types/shlinkClient';
-import { hasServerFeature, type ServerFeature } from '../../src/utils/serverFeatures';
+import { hasServerFeature, type ServerFeature } from '../../src/utils/servers/serverFeatures';
 
 const FAKE_SERVER_VERSIONS = ['5.1.9', '4.6.0', '3.5.0'];
 

@@ -1,5 +1,5 @@
 import type { RedirectCondition } from '../../src/types/redirectRules';
-import { REDIRECT_CONDITION_TYPES, type RedirectConditionType } from '../../src/utils/serverFeatures';
+import { REDIRECT_CONDITION_TYPES, type RedirectConditionType } from '../../src/utils/servers/serverFeatures';
 import { getRequestError } from '../support/setUpShlinkClient';
 import { describeContract, SECOND_DOMAIN } from './describeContract';
 

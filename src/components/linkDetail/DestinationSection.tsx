@@ -10,7 +10,7 @@ import { queryChanged } from '../../store/linksSlice';
 import { metrics } from '../../styles/metrics';
 import { spacingScale } from '../../styles/spacingScale';
 import type { ShortLink } from '../../types/links';
-import { isUrlSafeToOpen } from '../../utils/isUrlSafeToOpen';
+import { isUrlSafeToOpen } from '../../utils/urls/isUrlSafeToOpen';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';

@@ -4,7 +4,7 @@ import { useThemedStyles } from '../../hooks/useThemedStyles';
 import { cornerRadius } from '../../styles/cornerRadius';
 import { metrics } from '../../styles/metrics';
 import type { Palette } from '../../styles/palette';
-import type { QrSymbol } from '../../utils/createQrSymbol';
+import type { QrSymbol } from '../../utils/urls/createQrSymbol';
 import { QrCodeImage } from './QrCodeImage';
 
 interface FramedQrCodeProps {

@@ -8,7 +8,7 @@ import type { RequestState } from '../../hooks/useRequest';
 import { useVisitStatistics } from '../../hooks/useVisitStatistics';
 import { isShortCodeAddressable } from '../../services/shlink/requestUrl';
 import type { ShortLink } from '../../types/links';
-import { createQrSymbol } from '../../utils/createQrSymbol';
+import { createQrSymbol } from '../../utils/urls/createQrSymbol';
 import { ConnectionNotice } from '../servers/ConnectionNotice';
 import { VisitBreakdownSection } from '../stats/VisitBreakdownSection';
 import { VisitChartSection } from '../stats/VisitChartSection';

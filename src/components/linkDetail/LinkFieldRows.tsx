@@ -7,7 +7,7 @@ import { useLinkState } from '../../hooks/useLinkState';
 import { isShortCodeAddressable } from '../../services/shlink/requestUrl';
 import { selectActiveServer } from '../../store/serversSlice';
 import type { ShortLink } from '../../types/links';
-import { hasServerFeature } from '../../utils/serverFeatures';
+import { hasServerFeature } from '../../utils/servers/serverFeatures';
 import { RedirectRulesRow } from '../redirectRules/RedirectRulesRow';
 import { GroupRow } from '../ui/GroupRow';
 import { RowGroup } from '../ui/RowGroup';

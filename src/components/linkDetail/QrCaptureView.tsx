@@ -1,6 +1,6 @@
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
-import { getQrImagePixelSize, type QrSymbol } from '../../utils/createQrSymbol';
+import { getQrImagePixelSize, type QrSymbol } from '../../utils/urls/createQrSymbol';
 import { QrCodeImage } from './QrCodeImage';
 
 interface QrCaptureViewProps {

@@ -4,7 +4,7 @@ import {
   QR_ERROR_CORRECTION_LEVEL,
   QUIET_ZONE_MODULE_COUNT,
   type QrSymbol,
-} from '../../utils/createQrSymbol';
+} from '../../utils/urls/createQrSymbol';
 
 interface QrCodeImageProps {
   symbol: QrSymbol;

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacingScale } from '../../styles/spacingScale';
-import type { QrSymbol } from '../../utils/createQrSymbol';
-import { stripUrlScheme } from '../../utils/urlDisplay';
+import type { QrSymbol } from '../../utils/urls/createQrSymbol';
+import { stripUrlScheme } from '../../utils/urls/urlDisplay';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow, buttonRowStyles } from '../ui/ButtonRow';

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useFormatters } from '../../hooks/useFormatters';
 import type { ShortLink } from '../../types/links';
-import { isLinkAtLimit } from '../../utils/getLinkState';
+import { isLinkAtLimit } from '../../utils/links/getLinkState';
 import { GroupRow } from '../ui/GroupRow';
 import { ProgressBar } from '../ui/ProgressBar';
 

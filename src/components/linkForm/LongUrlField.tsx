@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { parseLongUrl } from '../../utils/parseLongUrl';
+import { parseLongUrl } from '../../utils/urls/parseLongUrl';
 import { TextField } from '../ui/TextField';
 import type { LinkFormControl } from './useLinkForm';
 

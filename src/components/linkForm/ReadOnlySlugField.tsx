@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { metrics } from '../../styles/metrics';
 import type { ShortLink } from '../../types/links';
-import { splitShortUrl } from '../../utils/urlDisplay';
+import { splitShortUrl } from '../../utils/urls/urlDisplay';
 import { Icon } from '../ui/Icon';
 import { TextField } from '../ui/TextField';
 import { SlugPrefix } from './SlugPrefix';

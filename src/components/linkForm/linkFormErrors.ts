@@ -4,8 +4,8 @@ import type { Resolver } from 'react-hook-form';
 import { getErrorMessage } from '../../localization/getErrorMessage';
 import type { ShlinkError } from '../../types/errors';
 import type { LinkFields } from '../../types/links';
-import type { LinkFormValues } from '../../utils/linkFormValues';
-import { parseLinkForm, type LinkFormErrors, type ParsedLinkForm } from '../../utils/parseLinkForm';
+import type { LinkFormValues } from '../../utils/links/linkFormValues';
+import { parseLinkForm, type LinkFormErrors, type ParsedLinkForm } from '../../utils/links/parseLinkForm';
 
 interface FieldMessage {
   name: keyof LinkFormErrors;

@@ -5,8 +5,8 @@ import { Keyboard } from 'react-native';
 
 import type { Result, ShlinkError } from '../../types/errors';
 import type { ShortLink } from '../../types/links';
-import type { LinkFormValues } from '../../utils/linkFormValues';
-import type { LinkFormErrors, ParsedLinkForm } from '../../utils/parseLinkForm';
+import type { LinkFormValues } from '../../utils/links/linkFormValues';
+import type { LinkFormErrors, ParsedLinkForm } from '../../utils/links/parseLinkForm';
 import { createLinkFormResolver, FIELD_NAMES, getRejectedFields } from './linkFormErrors';
 
 export type LinkFormControl = Control<LinkFormValues, unknown, ParsedLinkForm>;

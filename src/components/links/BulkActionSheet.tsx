@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BulkActions, BulkActionState } from '../../hooks/useBulkActions';
-import { parseTags, type TagEntry } from '../../utils/parseTags';
+import { parseTags, type TagEntry } from '../../utils/tags/parseTags';
 import { TagInput } from '../tags/TagInput';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';

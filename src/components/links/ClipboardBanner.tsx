@@ -11,7 +11,7 @@ import { clipboardUrlChanged } from '../../store/sessionSlice';
 import { metrics } from '../../styles/metrics';
 import type { Palette } from '../../styles/palette';
 import { spacingScale } from '../../styles/spacingScale';
-import { stripUrlScheme } from '../../utils/urlDisplay';
+import { stripUrlScheme } from '../../utils/urls/urlDisplay';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';

@@ -5,7 +5,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectActiveServer } from '../../store/serversSlice';
 import { spacingScale } from '../../styles/spacingScale';
 import type { LinkQuery, TagsMode } from '../../types/links';
-import { hasServerFeature } from '../../utils/serverFeatures';
+import { hasServerFeature } from '../../utils/servers/serverFeatures';
 import { RowGroup } from '../ui/RowGroup';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SelectableRow } from '../ui/SelectableRow';

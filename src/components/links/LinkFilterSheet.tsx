@@ -9,7 +9,7 @@ import { selectLinkQuery } from '../../store/linkSelectors';
 import { queryChanged } from '../../store/linksSlice';
 import { selectIsOffline } from '../../store/serversSlice';
 import type { LinkQuery } from '../../types/links';
-import { isQueryFiltered } from '../../utils/linkQuery';
+import { isQueryFiltered } from '../../utils/links/linkQuery';
 import { Button } from '../ui/Button';
 import { ButtonRow, buttonRowStyles } from '../ui/ButtonRow';
 import { Disclosure } from '../ui/Disclosure';

@@ -13,7 +13,7 @@ import { reportViewedRowCount } from '../../store/linkReadThunks';
 import { selectLinkQuery } from '../../store/linkSelectors';
 import { selectIsOffline } from '../../store/serversSlice';
 import type { ShortLink } from '../../types/links';
-import { getLinkKey } from '../../utils/getLinkKey';
+import { getLinkKey } from '../../utils/links/getLinkKey';
 import { LinkListFooter } from './LinkListFooter';
 import { LinkListPlaceholder } from './LinkListPlaceholder';
 import { LinkRow, type LinkRowHandlers } from './LinkRow';

@@ -7,7 +7,7 @@ import { queryChanged } from '../../store/linksSlice';
 import { metrics } from '../../styles/metrics';
 import { spacingScale } from '../../styles/spacingScale';
 import type { LinkSort } from '../../types/links';
-import { isQueryFiltered } from '../../utils/linkQuery';
+import { isQueryFiltered } from '../../utils/links/linkQuery';
 import { IconButton } from '../ui/IconButton';
 import { UnderlineTabs } from '../ui/UnderlineTabs';
 import { ActiveFilterChips } from './ActiveFilterChips';

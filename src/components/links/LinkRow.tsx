@@ -9,7 +9,7 @@ import { metrics } from '../../styles/metrics';
 import type { Palette } from '../../styles/palette';
 import { spacingScale } from '../../styles/spacingScale';
 import type { ShortLink } from '../../types/links';
-import { getSiteName, stripUrlScheme } from '../../utils/urlDisplay';
+import { getSiteName, stripUrlScheme } from '../../utils/urls/urlDisplay';
 import { IconButton } from '../ui/IconButton';
 import { Monogram } from '../ui/Monogram';
 import { PressableOpacity } from '../ui/PressableOpacity';

@@ -6,7 +6,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useLinkState } from '../../hooks/useLinkState';
 import { spacingScale } from '../../styles/spacingScale';
 import type { ShortLink } from '../../types/links';
-import { getLinkTitle } from '../../utils/getLinkTitle';
+import { getLinkTitle } from '../../utils/links/getLinkTitle';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { LinkStateBadge } from './LinkStateBadge';

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { TextVariant } from '../../styles/textStyles';
 import type { ShortLink } from '../../types/links';
-import { splitShortUrl } from '../../utils/urlDisplay';
+import { splitShortUrl } from '../../utils/urls/urlDisplay';
 import { AppText } from '../ui/AppText';
 
 interface ShortUrlTextProps {

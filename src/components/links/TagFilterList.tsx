@@ -9,7 +9,7 @@ import { getErrorMessage } from '../../localization/getErrorMessage';
 import { selectIsOffline } from '../../store/serversSlice';
 import { spacingScale } from '../../styles/spacingScale';
 import type { TagSummary } from '../../types/links';
-import { normalizeTag } from '../../utils/normalizeTags';
+import { normalizeTag } from '../../utils/tags/normalizeTags';
 import { AppText } from '../ui/AppText';
 import { SearchField } from '../ui/SearchField';
 import { SectionError } from '../ui/SectionError';

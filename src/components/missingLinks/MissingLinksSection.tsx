@@ -6,7 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { loadMissingLinkVisitCount } from '../../store/missingLinkThunks';
 import { selectActiveServer, selectIsDisconnected } from '../../store/serversSlice';
-import { hasServerFeature } from '../../utils/serverFeatures';
+import { hasServerFeature } from '../../utils/servers/serverFeatures';
 import { GroupRow } from '../ui/GroupRow';
 import { RowGroup } from '../ui/RowGroup';
 import { Section } from '../ui/Section';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
-import { isKnownConditionType } from '../../utils/redirectConditions';
-import { hasServerFeature, type RedirectConditionType } from '../../utils/serverFeatures';
+import { isKnownConditionType } from '../../utils/redirectRules/redirectConditions';
+import { hasServerFeature, type RedirectConditionType } from '../../utils/servers/serverFeatures';
 import { GroupRow } from '../ui/GroupRow';
 import type { IconName } from '../ui/Icon';
 import { RowGroup } from '../ui/RowGroup';

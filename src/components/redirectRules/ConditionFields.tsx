@@ -5,7 +5,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectActiveServer } from '../../store/serversSlice';
 import { spacingScale } from '../../styles/spacingScale';
 import type { RedirectCondition } from '../../types/redirectRules';
-import type { RuleErrors } from '../../utils/parseRuleDraft';
+import type { RuleErrors } from '../../utils/redirectRules/parseRuleDraft';
 import { AppText } from '../ui/AppText';
 import { InlineError } from '../ui/InlineError';
 import { AddConditionButton } from './AddConditionButton';

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import type { TextInputProps } from 'react-native';
 
-import { BROWSERS, listDevices } from '../../utils/redirectConditions';
-import type { RedirectConditionType } from '../../utils/serverFeatures';
+import { BROWSERS, listDevices } from '../../utils/redirectRules/redirectConditions';
+import type { RedirectConditionType } from '../../utils/servers/serverFeatures';
 import { TextField } from '../ui/TextField';
 import { ConditionChoiceField } from './ConditionChoiceField';
 import { ConditionDateField } from './ConditionDateField';

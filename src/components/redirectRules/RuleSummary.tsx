@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacingScale } from '../../styles/spacingScale';
-import { stripUrlScheme } from '../../utils/urlDisplay';
+import { stripUrlScheme } from '../../utils/urls/urlDisplay';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 

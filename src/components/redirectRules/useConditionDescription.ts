@@ -4,7 +4,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { getCountryName } from '../../localization/getCountryName';
 import { getLanguageName } from '../../localization/getLanguageName';
 import type { RedirectCondition } from '../../types/redirectRules';
-import { BROWSERS, DEVICES, isKnownConditionType } from '../../utils/redirectConditions';
+import { BROWSERS, DEVICES, isKnownConditionType } from '../../utils/redirectRules/redirectConditions';
 
 /** Returns a function that puts a condition in plain words. An unknown type or value is shown as it is stored. */
 export function useConditionDescription(): (condition: RedirectCondition) => string {

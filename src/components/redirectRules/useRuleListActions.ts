@@ -8,8 +8,8 @@ import { getErrorMessage } from '../../localization/getErrorMessage';
 import { saveRedirectRules } from '../../store/redirectRuleThunks';
 import type { LinkIdentifier } from '../../types/links';
 import type { RedirectRule } from '../../types/redirectRules';
-import { moveRule } from '../../utils/redirectRules';
-import { stripUrlScheme } from '../../utils/urlDisplay';
+import { moveRule } from '../../utils/redirectRules/redirectRules';
+import { stripUrlScheme } from '../../utils/urls/urlDisplay';
 
 interface RuleListActions {
   isSaving: boolean;

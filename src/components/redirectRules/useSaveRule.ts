@@ -8,7 +8,7 @@ import { saveRedirectRules } from '../../store/redirectRuleThunks';
 import type { ShlinkError } from '../../types/errors';
 import type { RootStackParamList } from '../../types/navigation';
 import type { RedirectRule } from '../../types/redirectRules';
-import { isSameRule, upsertRule } from '../../utils/redirectRules';
+import { isSameRule, upsertRule } from '../../utils/redirectRules/redirectRules';
 
 type SaveState =
   | { status: 'idle' | 'saving' | 'saved' }

@@ -7,7 +7,7 @@ import { cornerRadius } from '../../styles/cornerRadius';
 import type { Palette } from '../../styles/palette';
 import { spacingScale } from '../../styles/spacingScale';
 import type { ServerCredentials } from '../../types/servers';
-import { findHeaderValue } from '../../utils/parseServerForm';
+import { findHeaderValue } from '../../utils/servers/parseServerForm';
 import { IconButton } from '../ui/IconButton';
 import { TextField } from '../ui/TextField';
 import { SecretField } from './SecretField';

@@ -7,8 +7,12 @@ import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useRootNavigation } from '../../hooks/useRootNavigation';
 import { metrics } from '../../styles/metrics';
 import { spacingScale } from '../../styles/spacingScale';
-import { getServerChange } from '../../utils/getServerChange';
-import { getReusableCredentials, parseServerForm, type SavedServer } from '../../utils/parseServerForm';
+import { getServerChange } from '../../utils/servers/getServerChange';
+import {
+  getReusableCredentials,
+  parseServerForm,
+  type SavedServer,
+} from '../../utils/servers/parseServerForm';
 import { Disclosure } from '../ui/Disclosure';
 import { FormLayout } from '../ui/FormLayout';
 import { ApiKeyField } from './ApiKeyField';

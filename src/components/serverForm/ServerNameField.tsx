@@ -1,8 +1,8 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { parseBaseUrl } from '../../utils/parseBaseUrl';
-import { getUrlHost } from '../../utils/urlDisplay';
+import { parseBaseUrl } from '../../utils/servers/parseBaseUrl';
+import { getUrlHost } from '../../utils/urls/urlDisplay';
 import { TextField } from '../ui/TextField';
 import type { ServerFormControl } from './useServerForm';
 

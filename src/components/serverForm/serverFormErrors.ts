@@ -7,7 +7,7 @@ import {
   type ParsedServerForm,
   type SavedServer,
   type ServerFormValues,
-} from '../../utils/parseServerForm';
+} from '../../utils/servers/parseServerForm';
 import type { SaveServerError } from './useSaveServer';
 
 interface SaveErrorMessage {

@@ -11,9 +11,9 @@ import { serverUpdated } from '../../store/serversSlice';
 import { saveServer } from '../../store/serverThunks';
 import { syncRequested } from '../../store/sessionSlice';
 import type { Result, ShlinkError } from '../../types/errors';
-import { getServerChange } from '../../utils/getServerChange';
-import type { ParsedServerForm, SavedServer } from '../../utils/parseServerForm';
-import { stripUrlScheme } from '../../utils/urlDisplay';
+import { getServerChange } from '../../utils/servers/getServerChange';
+import type { ParsedServerForm, SavedServer } from '../../utils/servers/parseServerForm';
+import { stripUrlScheme } from '../../utils/urls/urlDisplay';
 
 export type SaveServerError = ShlinkError | { kind: 'keychainFailed' };
 

@@ -13,7 +13,7 @@ import {
   type ParsedServerForm,
   type SavedServer,
   type ServerFormValues,
-} from '../../utils/parseServerForm';
+} from '../../utils/servers/parseServerForm';
 import { createServerFormResolver, describeSaveError } from './serverFormErrors';
 import { useSaveServer } from './useSaveServer';
 

@@ -5,7 +5,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
 import { selectActiveServerId } from '../../store/serversSlice';
 import { switchServer } from '../../store/serverThunks';
 import type { ServerProfile } from '../../types/servers';
-import { stripUrlScheme } from '../../utils/urlDisplay';
+import { stripUrlScheme } from '../../utils/urls/urlDisplay';
 import { Badge } from '../ui/Badge';
 import { SelectableRow } from '../ui/SelectableRow';
 import { useServerStatus } from './useServerStatus';

@@ -8,7 +8,7 @@ import { cornerRadius } from '../../styles/cornerRadius';
 import type { Palette } from '../../styles/palette';
 import { spacingScale } from '../../styles/spacingScale';
 import type { ShlinkError } from '../../types/errors';
-import { getSiteName } from '../../utils/urlDisplay';
+import { getSiteName } from '../../utils/urls/urlDisplay';
 import { TagInput } from '../tags/TagInput';
 import { AppText } from '../ui/AppText';
 import { InlineError } from '../ui/InlineError';

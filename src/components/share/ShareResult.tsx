@@ -8,7 +8,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectSettings } from '../../store/settingsSlice';
 import { spacingScale } from '../../styles/spacingScale';
 import type { ShortLink } from '../../types/links';
-import { splitShortUrl, stripUrlScheme } from '../../utils/urlDisplay';
+import { splitShortUrl, stripUrlScheme } from '../../utils/urls/urlDisplay';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow, buttonRowStyles } from '../ui/ButtonRow';

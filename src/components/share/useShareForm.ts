@@ -5,7 +5,7 @@ import { useAppDispatch } from '../../hooks/useAppStore';
 import { createLink } from '../../store/linkWriteThunks';
 import type { Result, ShlinkError } from '../../types/errors';
 import type { ShortLink } from '../../types/links';
-import { parseTags, type TagEntry, type TagsErrorCode } from '../../utils/parseTags';
+import { parseTags, type TagEntry, type TagsErrorCode } from '../../utils/tags/parseTags';
 
 export interface ShareFormState {
   tagEntry: TagEntry;

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { DEVICE_TYPES } from '../../constants/statistics';
 import { getCountryName } from '../../localization/getCountryName';
 import type { BreakdownDimension, VisitCounts } from '../../types/statistics';
-import { rankVisitCounts } from '../../utils/visitShares';
+import { rankVisitCounts } from '../../utils/visits/visitShares';
 import { BreakdownRow } from './BreakdownRow';
 
 const MAX_ROW_COUNT = 6;

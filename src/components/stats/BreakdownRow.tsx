@@ -6,7 +6,7 @@ import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useThemedStyles } from '../../hooks/useThemedStyles';
 import type { Palette } from '../../styles/palette';
 import { spacingScale } from '../../styles/spacingScale';
-import { getWholePercent } from '../../utils/visitShares';
+import { getWholePercent } from '../../utils/visits/visitShares';
 import { AppText } from '../ui/AppText';
 
 export const BREAKDOWN_ROW_HEIGHT = 34;

@@ -6,7 +6,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacingScale } from '../../styles/spacingScale';
 import type { TopLink } from '../../types/statistics';
-import { getVisitDistribution, getWholePercent } from '../../utils/visitShares';
+import { getVisitDistribution, getWholePercent } from '../../utils/visits/visitShares';
 import { AppText } from '../ui/AppText';
 import { Section } from '../ui/Section';
 import { LegendDot } from './LegendDot';

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useFormatters } from '../../hooks/useFormatters';
 import { spacingScale } from '../../styles/spacingScale';
 import type { VisitSeries } from '../../types/statistics';
-import { sumDailyVisits } from '../../utils/dailyVisits';
-import { getChangePercent } from '../../utils/visitShares';
+import { sumDailyVisits } from '../../utils/visits/dailyVisits';
+import { getChangePercent } from '../../utils/visits/visitShares';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 

@@ -6,7 +6,7 @@ import type { Fetched } from '../../store/statsSlice';
 import { spacingScale } from '../../styles/spacingScale';
 import type { ShlinkError } from '../../types/errors';
 import type { TopLink } from '../../types/statistics';
-import { getLinkKey } from '../../utils/getLinkKey';
+import { getLinkKey } from '../../utils/links/getLinkKey';
 import { Section } from '../ui/Section';
 import { Skeleton } from '../ui/Skeleton';
 import { SkeletonGroup } from '../ui/SkeletonGroup';

@@ -12,8 +12,8 @@ import type { Palette } from '../../styles/palette';
 import { spacingScale } from '../../styles/spacingScale';
 import { textStyles } from '../../styles/textStyles';
 import type { DailyVisits } from '../../types/statistics';
-import { getAxisTicks } from '../../utils/chartAxis';
-import { getBusiestDay, sumDailyVisits } from '../../utils/dailyVisits';
+import { getAxisTicks } from '../../utils/visits/chartAxis';
+import { getBusiestDay, sumDailyVisits } from '../../utils/visits/dailyVisits';
 import { ChartTooltip } from './ChartTooltip';
 
 export const CHART_HEIGHT = 184;

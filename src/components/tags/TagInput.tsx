@@ -4,8 +4,8 @@ import { StyleSheet, View, type TextInput } from 'react-native';
 
 import { metrics } from '../../styles/metrics';
 import { spacingScale } from '../../styles/spacingScale';
-import { mergeTags, splitTagText } from '../../utils/normalizeTags';
-import type { TagEntry } from '../../utils/parseTags';
+import { mergeTags, splitTagText } from '../../utils/tags/normalizeTags';
+import type { TagEntry } from '../../utils/tags/parseTags';
 import { AppTextInput } from '../ui/AppTextInput';
 import { Chip } from '../ui/Chip';
 import { FormField } from '../ui/FormField';

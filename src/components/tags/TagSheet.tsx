@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDiscardDialog } from '../../hooks/useDiscardDialog';
-import { parseTagName } from '../../utils/parseTagName';
+import { parseTagName } from '../../utils/tags/parseTagName';
 import { Button } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { TextButton } from '../ui/TextButton';

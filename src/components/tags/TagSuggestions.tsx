@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { useServerTags } from '../../hooks/useServerTags';
 import { spacingScale } from '../../styles/spacingScale';
-import { normalizeTag } from '../../utils/normalizeTags';
-import type { TagEntry } from '../../utils/parseTags';
-import { suggestTags } from '../../utils/suggestTags';
+import { normalizeTag } from '../../utils/tags/normalizeTags';
+import type { TagEntry } from '../../utils/tags/parseTags';
+import { suggestTags } from '../../utils/tags/suggestTags';
 import { Chip } from '../ui/Chip';
 
 interface TagSuggestionsProps {

@@ -10,7 +10,7 @@ import { deleteTag, renameTag } from '../../store/tagThunks';
 import type { AppThunk } from '../../store/types';
 import type { Result } from '../../types/errors';
 import { isInconclusiveError } from '../../utils/isInconclusiveError';
-import { parseTagName, type TagNameErrorCode } from '../../utils/parseTagName';
+import { parseTagName, type TagNameErrorCode } from '../../utils/tags/parseTagName';
 
 export interface TagEditor {
   isBusy: boolean;

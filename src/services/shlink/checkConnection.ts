@@ -1,5 +1,5 @@
 import type { ShlinkClient } from '../../types/shlinkClient';
-import { isServerVersionSupported } from '../../utils/serverFeatures';
+import { isServerVersionSupported } from '../../utils/servers/serverFeatures';
 import { ShlinkRequestError } from './ShlinkRequestError';
 
 /** Resolves to the server's version. The API key is sent only after the address has answered as Shlink. */

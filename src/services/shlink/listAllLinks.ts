@@ -1,9 +1,9 @@
 import type { ShortLink } from '../../types/links';
 import type { Progress } from '../../types/progress';
 import type { ShlinkClient } from '../../types/shlinkClient';
-import { findOldestLink } from '../../utils/findOldestLink';
-import { getLinkKey } from '../../utils/getLinkKey';
-import { sortLinks } from '../../utils/linkQuery';
+import { findOldestLink } from '../../utils/links/findOldestLink';
+import { getLinkKey } from '../../utils/links/getLinkKey';
+import { sortLinks } from '../../utils/links/linkQuery';
 import type { LinkSearch } from './planLinkSearch';
 import { filterSearchResults } from './scanLinks';
 

@@ -1,8 +1,8 @@
 import { LINK_PAGE_SIZE } from '../../constants/limits';
 import type { LinkQuery } from '../../types/links';
 import type { ServerProfile } from '../../types/servers';
-import { parseShortUrl } from '../../utils/parseShortUrl';
-import { hasServerFeature } from '../../utils/serverFeatures';
+import { hasServerFeature } from '../../utils/servers/serverFeatures';
+import { parseShortUrl } from '../../utils/urls/parseShortUrl';
 
 /** Most rows of a locally filtered page are dropped, so it is larger. */
 const LOCALLY_FILTERED_PAGE_SIZE = 250;

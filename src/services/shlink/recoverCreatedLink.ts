@@ -1,8 +1,8 @@
 import type { LinkDraft, ShortLink } from '../../types/links';
 import type { ShlinkClient } from '../../types/shlinkClient';
-import { getLinkChanges } from '../../utils/getLinkChanges';
-import { getLinkKey } from '../../utils/getLinkKey';
-import { DEFAULT_LINK_FIELDS } from '../../utils/linkFormValues';
+import { getLinkChanges } from '../../utils/links/getLinkChanges';
+import { getLinkKey } from '../../utils/links/getLinkKey';
+import { DEFAULT_LINK_FIELDS } from '../../utils/links/linkFormValues';
 
 /** The phone's clock may be ahead of the server's. */
 const CLOCK_SKEW_TOLERANCE_MS = 10 * 60 * 1000;

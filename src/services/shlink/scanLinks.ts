@@ -1,8 +1,8 @@
 import { LINK_PAGE_SIZE } from '../../constants/limits';
 import type { ShortLink } from '../../types/links';
 import type { Page, ShlinkClient } from '../../types/shlinkClient';
-import { getLinkKey } from '../../utils/getLinkKey';
-import { matchesSearchTerm } from '../../utils/linkQuery';
+import { getLinkKey } from '../../utils/links/getLinkKey';
+import { matchesSearchTerm } from '../../utils/links/linkQuery';
 import type { LinkSearch } from './planLinkSearch';
 
 /** A multiple of every `LinkSearch.pageSize`, so that a later scan starts on a page boundary. */

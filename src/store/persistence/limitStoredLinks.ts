@@ -1,8 +1,8 @@
 import { MAX_CACHED_LINK_COUNT, MAX_STORED_VALUE_BYTES } from '../../constants/limits';
 import type { ShortLink } from '../../types/links';
-import { getLinkKey } from '../../utils/getLinkKey';
 import { getUtf8ByteCount } from '../../utils/getUtf8ByteCount';
-import { sortLinks } from '../../utils/linkQuery';
+import { getLinkKey } from '../../utils/links/getLinkKey';
+import { sortLinks } from '../../utils/links/linkQuery';
 
 /** Reserved for the slice's other stored fields. */
 const ENVELOPE_BYTES = 1_000;

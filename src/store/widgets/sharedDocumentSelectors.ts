@@ -2,7 +2,7 @@ import { min } from 'date-fns/min';
 
 import type { SharedServer, WidgetSnapshot } from '../../types/sharedDocuments';
 import { formatApiDate } from '../../utils/formatApiDate';
-import { getLinkTitle } from '../../utils/getLinkTitle';
+import { getLinkTitle } from '../../utils/links/getLinkTitle';
 import { selectActiveServer, selectActiveServerId } from '../serversSlice';
 import { selectServerTotals, selectTopLinks } from '../statsSlice';
 import type { RootState } from '../types';

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { formatApiDate } from '../../../src/utils/formatApiDate';
-import { getRecentRange } from '../../../src/utils/localDays';
+import { getRecentRange } from '../../../src/utils/visits/localDays';
 import { addVisitsPerDay } from '../../support/visits';
 import { openStats, scrollToHeading } from '../support/pageActions';
 import type { Scene, SceneContext } from '../support/scene';

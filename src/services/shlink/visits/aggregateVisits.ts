@@ -3,7 +3,7 @@ import pMap from 'p-map';
 import { VISIT_PAGE_SIZE, VISIT_REQUEST_CONCURRENCY } from '../../../constants/statistics';
 import type { DailyVisits, VisitBreakdown, VisitSample } from '../../../types/statistics';
 import type { Visit } from '../../../types/visits';
-import { addVisitsToDays, groupVisitsByDay } from '../../../utils/dailyVisits';
+import { addVisitsToDays, groupVisitsByDay } from '../../../utils/visits/dailyVisits';
 import { listLaterPageNumbers } from '../listLaterPageNumbers';
 import { ShlinkRequestError } from '../ShlinkRequestError';
 import { countVisits, type VisitSource } from './countVisits';

@@ -3,7 +3,7 @@ import Bowser from 'bowser';
 import { DEVICE_TYPES } from '../../../constants/statistics';
 import type { BreakdownDimension, DeviceType } from '../../../types/statistics';
 import type { Visit } from '../../../types/visits';
-import { getUrlHost } from '../../../utils/urlDisplay';
+import { getUrlHost } from '../../../utils/urls/urlDisplay';
 
 interface UserAgentClass {
   device: DeviceType | null;

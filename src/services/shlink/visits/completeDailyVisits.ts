@@ -2,8 +2,8 @@ import pMap from 'p-map';
 
 import { VISIT_REQUEST_CONCURRENCY } from '../../../constants/statistics';
 import type { DailyVisits } from '../../../types/statistics';
-import { sortByDay, sumDailyVisits } from '../../../utils/dailyVisits';
-import { getLocalDay, getRecentRange } from '../../../utils/localDays';
+import { sortByDay, sumDailyVisits } from '../../../utils/visits/dailyVisits';
+import { getLocalDay, getRecentRange } from '../../../utils/visits/localDays';
 import { countDailyVisits } from './countDailyVisits';
 import { countToday, countTodayUnchecked, splitVisitTotal, type VisitSource } from './countVisits';
 import { createDayTotalCounter } from './createDayTotalCounter';

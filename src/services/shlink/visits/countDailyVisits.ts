@@ -2,7 +2,7 @@ import pMap from 'p-map';
 
 import { VISIT_REQUEST_CONCURRENCY } from '../../../constants/statistics';
 import type { DailyVisits } from '../../../types/statistics';
-import { getLocalDay } from '../../../utils/localDays';
+import { getLocalDay } from '../../../utils/visits/localDays';
 import { countFinishedDay, countToday, type VisitSource } from './countVisits';
 
 /** Counts `days` with no prior knowledge of them. */

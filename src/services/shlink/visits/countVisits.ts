@@ -3,7 +3,7 @@ import { subSeconds } from 'date-fns/subSeconds';
 import type { ShlinkClient } from '../../../types/shlinkClient';
 import type { DailyVisits } from '../../../types/statistics';
 import type { DateRange, VisitScope } from '../../../types/visits';
-import { getLocalDay, getLocalDayRange, getRecentRange } from '../../../utils/localDays';
+import { getLocalDay, getLocalDayRange, getRecentRange } from '../../../utils/visits/localDays';
 
 /** The visits of one link, or of the whole server. Cancel a load through `client.withSignal`. */
 export interface VisitSource {

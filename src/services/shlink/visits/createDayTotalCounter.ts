@@ -1,5 +1,5 @@
 import type { DateRange } from '../../../types/visits';
-import { getLocalDayRange } from '../../../utils/localDays';
+import { getLocalDayRange } from '../../../utils/visits/localDays';
 import { countVisits, type VisitSource } from './countVisits';
 
 /** Returns the total of a finished `day`, on which `minTotal` visits are known already. */

@@ -1,6 +1,6 @@
 import { VISIT_PAGE_SIZE, VISIT_REQUEST_CONCURRENCY } from '../../../constants/statistics';
 import { REQUEST_TIMEOUT_MS } from '../../../constants/timeouts';
-import { getLocalDayRange } from '../../../utils/localDays';
+import { getLocalDayRange } from '../../../utils/visits/localDays';
 import { countVisits, type VisitSource } from './countVisits';
 
 /** Downloading this many visits takes as long as counting one day, at 80 ms and 20 Mbit/s uncompressed. */

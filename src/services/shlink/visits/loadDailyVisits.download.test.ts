@@ -1,8 +1,8 @@
 import { setUpFakeServer } from '../../../../tests/support/setUpFakeServer';
 import { addVisitsPerDay, createServerClient, listVisitRequests } from '../../../../tests/support/visits';
 import type { VisitPageRequest } from '../../../types/shlinkClient';
-import { sumDailyVisits } from '../../../utils/dailyVisits';
-import { getLocalDay, listLocalDays } from '../../../utils/localDays';
+import { sumDailyVisits } from '../../../utils/visits/dailyVisits';
+import { getLocalDay, listLocalDays } from '../../../utils/visits/localDays';
 import type { VisitSource } from './countVisits';
 import { loadDailyVisits, type DailyVisitsRequest } from './loadDailyVisits';
 

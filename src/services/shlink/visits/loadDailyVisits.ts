@@ -1,7 +1,17 @@
 import { VISIT_PAGE_SIZE, VISIT_REQUEST_CONCURRENCY } from '../../../constants/statistics';
 import type { DailyVisits, VisitBreakdown, VisitSample } from '../../../types/statistics';
-import { getLatestConsecutiveDays, getVisitDay, sortByDay, sumDailyVisits } from '../../../utils/dailyVisits';
-import { getLocalDay, getLocalDayRange, getRecentRange, listLocalDays } from '../../../utils/localDays';
+import {
+  getLatestConsecutiveDays,
+  getVisitDay,
+  sortByDay,
+  sumDailyVisits,
+} from '../../../utils/visits/dailyVisits';
+import {
+  getLocalDay,
+  getLocalDayRange,
+  getRecentRange,
+  listLocalDays,
+} from '../../../utils/visits/localDays';
 import { aggregateRemainingPages, aggregateSample, isAggregateComplete } from './aggregateVisits';
 import { completeDailyVisits } from './completeDailyVisits';
 import { countDailyVisits } from './countDailyVisits';

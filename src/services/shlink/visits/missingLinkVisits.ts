@@ -1,7 +1,7 @@
 import { MISSING_LINK_DAY_COUNT, VISIT_PAGE_SIZE } from '../../../constants/statistics';
 import type { Page, ShlinkClient } from '../../../types/shlinkClient';
 import type { Visit } from '../../../types/visits';
-import { getRecentRange } from '../../../utils/localDays';
+import { getRecentRange } from '../../../utils/visits/localDays';
 
 function listLatestVisits(client: ShlinkClient, pageSize: number): Promise<Page<Visit>> {
   const range = getRecentRange(new Date(), MISSING_LINK_DAY_COUNT);

@@ -1,7 +1,7 @@
 import { setUpFakeServer } from '../../../../tests/support/setUpFakeServer';
 import { createServerClient } from '../../../../tests/support/visits';
 import type { VisitBreakdown } from '../../../types/statistics';
-import { getRecentRange } from '../../../utils/localDays';
+import { getRecentRange } from '../../../utils/visits/localDays';
 import { extendVisitBreakdown, loadVisitBreakdown } from './visitBreakdown';
 
 const LINK = { domain: null, shortCode: 'sale' };

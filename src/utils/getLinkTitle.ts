@@ -1,6 +1,0 @@
-import type { ShortLink } from '../types/links';
-import { stripUrlScheme } from './urlDisplay';
-
-export function getLinkTitle({ title, longUrl }: Pick<ShortLink, 'title' | 'longUrl'>): string {
-  return title ?? stripUrlScheme(longUrl);
-}
