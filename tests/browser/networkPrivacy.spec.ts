@@ -21,7 +21,7 @@ test('sends requests only to the API of the saved server throughout a whole flow
   baseURL,
 }) => {
   const requestUrls = await recordRequestUrls(page);
-  await app.launch();
+  await app.launchPreview();
 
   await test.step('connect', async () => {
     await submitServerForm(page, server.baseUrl, server.apiKey);

@@ -31,7 +31,7 @@ test('refreshes the widget snapshot at launch, as a phone does', async ({ page, 
 });
 
 test('answers a confirmation request with the pressed button', async ({ page, app }) => {
-  await app.launch();
+  await app.launchPreview();
   const confirmation = page.evaluate(
     request => window.deviceServices.dialogs.requestConfirmation(request),
     DELETE_REQUEST,

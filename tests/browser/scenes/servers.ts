@@ -29,21 +29,21 @@ async function launchWithTwoServers({ page, server, app }: SceneContext, name: s
   await submitServerForm(page, server.baseUrl, 'rotated-key', name);
   await acceptPlainHttp(page);
   await expect(page.getByText('Server saved')).toBeVisible();
-  await app.launch();
+  await app.launchPreview();
 }
 
 export const serverScenes: Scene[] = [
   {
     name: 'onboarding',
     prepare: async ({ page, app }) => {
-      await app.launch();
+      await app.launchPreview();
       await expect(page.getByText('Connect your server')).toBeVisible();
     },
   },
   {
     name: 'onboarding-key-help',
     prepare: async ({ page, app }) => {
-      await app.launch();
+      await app.launchPreview();
       await tapButton(page, 'How do I get a key?');
       await expect(page.getByText(/^docker exec/)).toBeVisible();
     },
@@ -51,7 +51,7 @@ export const serverScenes: Scene[] = [
   {
     name: 'onboarding-plain-http',
     prepare: async ({ page, server, app }) => {
-      await app.launch();
+      await app.launchPreview();
       await submitServerForm(page, server.baseUrl, server.apiKey);
       await expect(page.getByText('Connect without encryption?')).toBeVisible();
     },
@@ -60,7 +60,7 @@ export const serverScenes: Scene[] = [
     name: 'onboarding-testing',
     prepare: async ({ page, server, app }) => {
       server.holdRequests({ path: '/health' });
-      await app.launch();
+      await app.launchPreview();
       await submitServerForm(page, server.baseUrl, server.apiKey);
       await acceptPlainHttp(page);
     },
@@ -68,7 +68,7 @@ export const serverScenes: Scene[] = [
   {
     name: 'onboarding-key-rejected',
     prepare: async ({ page, server, app }) => {
-      await app.launch();
+      await app.launchPreview();
       await submitServerForm(page, server.baseUrl, 'an-expired-api-key');
       await acceptPlainHttp(page);
       await expect(page.getByText('API key rejected')).toBeVisible();
@@ -78,7 +78,7 @@ export const serverScenes: Scene[] = [
     name: 'onboarding-unreachable',
     prepare: async ({ page, server, app }) => {
       server.failRequests({ mode: 'connectionReset' });
-      await app.launch();
+      await app.launchPreview();
       await submitServerForm(page, server.baseUrl, server.apiKey);
       await acceptPlainHttp(page);
       await expect(page.getByText(/^Can’t reach this server/)).toBeVisible();
@@ -87,7 +87,7 @@ export const serverScenes: Scene[] = [
   {
     name: 'onboarding-keychain-failure',
     prepare: async ({ page, server, app }) => {
-      await app.launch();
+      await app.launchPreview();
       await page.evaluate(() => (window.deviceServices.secureStorage.failsWrites = true));
       await submitServerForm(page, server.baseUrl, server.apiKey);
       await acceptPlainHttp(page);
@@ -123,7 +123,7 @@ export const serverScenes: Scene[] = [
         const { secureStorage } = window.deviceServices;
         for (const name of await secureStorage.listNames()) await secureStorage.removeItem(name);
       });
-      await app.launch();
+      await app.launchPreview();
       await openSettings(page);
       await tapButton(page, 'Enter a new API key');
       await expect(page.getByText(/Enter it again, with any custom headers/)).toBeVisible();

@@ -69,11 +69,11 @@ export const shareScenes: Scene[] = [
   {
     name: 'share-servers-damaged',
     prepare: async ({ page, app }) => {
-      await app.launch();
+      await app.launchPreview();
       await page.evaluate(() =>
         window.deviceServices.keyValueStorage.setItem('persist:servers', '{"profiles":'),
       );
-      await app.launch({ sharedText });
+      await app.launchPreview({ sharedText });
       await expect(page.getByText('Open the app to start over')).toBeVisible();
     },
   },
@@ -95,21 +95,21 @@ export const shareScenes: Scene[] = [
   {
     name: 'share-no-server',
     prepare: async ({ page, app }) => {
-      await app.launch({ sharedText });
+      await app.launchPreview({ sharedText });
       await expect(page.getByText('Open the app to connect a server')).toBeVisible();
     },
   },
   {
     name: 'share-storage-unreadable',
     prepare: async ({ page, app }) => {
-      await app.launch({ sharedText, storageFailure: 'read' });
+      await app.launchPreview({ sharedText, storageFailure: 'read' });
       await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
     },
   },
   {
     name: 'share-starting',
     prepare: async ({ page, app }) => {
-      await app.launch({ sharedText, storageFailure: 'read' });
+      await app.launchPreview({ sharedText, storageFailure: 'read' });
       await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
       await page.evaluate(() => {
         window.deviceServices.keyValueStorage.readDelayMs = 600_000;

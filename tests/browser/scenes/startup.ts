@@ -6,18 +6,18 @@ export const startupScenes: Scene[] = [
   {
     name: 'startup-storage-unreadable',
     prepare: async ({ page, app }) => {
-      await app.launch({ storageFailure: 'read' });
+      await app.launchPreview({ storageFailure: 'read' });
       await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
     },
   },
   {
     name: 'startup-servers-damaged',
     prepare: async ({ page, app }) => {
-      await app.launch();
+      await app.launchPreview();
       await page.evaluate(() =>
         window.deviceServices.keyValueStorage.setItem('persist:servers', '{"profiles":'),
       );
-      await app.launch();
+      await app.launchPreview();
       await expect(page.getByRole('button', { name: 'Start over' })).toBeVisible();
     },
   },

@@ -14,15 +14,16 @@ export function createAppDriver(page: Page, serverUrl: string) {
   }
 
   /** Without `scenario`, the app starts with what the previous launch stored. */
-  async function launch(parameters: LaunchParameters = {}) {
+  async function launchPreview(parameters: LaunchParameters = {}) {
     await setServerReachable(parameters.connectivity !== 'offline');
     await page.goto(formatLaunchQuery({ serverUrl, ...parameters }));
     await page.waitForFunction(() => window.deviceServices !== undefined);
   }
 
   return {
-    launch,
-    launchConnected: (parameters: LaunchParameters = {}) => launch({ scenario: 'connected', ...parameters }),
+    launchPreview,
+    launchConnected: (parameters: LaunchParameters = {}) =>
+      launchPreview({ scenario: 'connected', ...parameters }),
     setOffline: async (isOffline: boolean) => {
       await setServerReachable(!isOffline);
       await page.evaluate(
