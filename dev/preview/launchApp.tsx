@@ -4,7 +4,6 @@ import { App } from '../../App';
 import { ShareApp } from '../../ShareApp';
 import { createAppStore } from '../../src/store/createAppStore';
 import { settingsChanged } from '../../src/store/settingsSlice';
-import { createWidgetRefreshMiddleware } from '../../src/store/widgets/createWidgetRefreshMiddleware';
 import { addBrowserEffects } from './addBrowserEffects';
 import { ConfirmationDialog } from './ConfirmationDialog';
 import { connectSampleServer } from './connectSampleServer';
@@ -24,7 +23,7 @@ export async function launchApp(root: Root, parameters: LaunchParameters): Promi
   performance.mark('start');
   const fakeServices = createPreviewServices(parameters);
   const services = addBrowserEffects(fakeServices);
-  const store = createAppStore(services, [createWidgetRefreshMiddleware()]);
+  const store = createAppStore(services);
   if (scenario === 'connected') await connectSampleServer(store, getServerUrl(parameters));
 
   root.render(

@@ -8,6 +8,7 @@ import { restoreStoredState } from './startupThunks';
 import type { AppDispatch, RootState, ThunkDependencies } from './types';
 import { createSharedDocumentMiddleware } from './widgets/createSharedDocumentMiddleware';
 import { createSharedDocumentWriter } from './widgets/createSharedDocumentWriter';
+import { createWidgetRefreshMiddleware } from './widgets/createWidgetRefreshMiddleware';
 
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 
@@ -28,7 +29,11 @@ export function createAppStore(services: DeviceServices, extraMiddleware: Middle
         // Both development checks walk the whole link cache on every action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createSharedDocumentMiddleware(dependencies.sharedDocuments), ...extraMiddleware),
+      }).concat(
+        createSharedDocumentMiddleware(dependencies.sharedDocuments),
+        createWidgetRefreshMiddleware(),
+        ...extraMiddleware,
+      ),
   });
 
   persistence.attachStore(store);

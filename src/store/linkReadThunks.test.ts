@@ -4,6 +4,7 @@ import { setClock } from '../../tests/support/clock';
 import { createConnectedStore } from '../../tests/support/createTestStore';
 import { getNewestServerCodes } from '../../tests/support/serverState';
 import { setUpFakeServer } from '../../tests/support/setUpFakeServer';
+import { waitForFirstWidgetRefresh } from '../../tests/support/widgets';
 import { loadLink, loadLinkList, loadNextLinkPage, syncLinkCache } from './linkReadThunks';
 import { selectHasMoreLinks, selectLink, selectVisibleLinks } from './linkSelectors';
 import { queryChanged } from './linksSlice';
@@ -23,6 +24,7 @@ async function loadFirstPage(query = {}) {
   await store.dispatch(refreshServerDetails(signal));
   store.dispatch(queryChanged(query));
   await store.dispatch(loadLinkList(signal));
+  await waitForFirstWidgetRefresh(store);
   return store;
 }
 

@@ -8,6 +8,7 @@ import {
   terminateApp,
 } from '../../tests/support/createTestStore';
 import { setUpFakeServer } from '../../tests/support/setUpFakeServer';
+import { waitForFirstWidgetRefresh } from '../../tests/support/widgets';
 import { loadLinkList } from './linkReadThunks';
 import { selectVisibleLinks } from './linkSelectors';
 import { readServerCredentials } from './serverCredentials';
@@ -28,6 +29,7 @@ async function createStoreWithTwoServers() {
   const app = await createConnectedStore(homelabServer);
   await connectServer(app, workServer, { name: 'Work' });
   await app.store.dispatch(loadLinkList(signal));
+  await waitForFirstWidgetRefresh(app.store);
   await app.store.dispatch((_dispatch, _getState, { persistence }) => persistence.flush());
   const [homelab, work] = selectServers(app.store.getState());
   return { ...app, homelab, work };

@@ -169,6 +169,7 @@ describe('deleting the selected links', () => {
     await deleteSelectedLinks(app);
 
     await screen.findByText('Couldn’t delete 2 links');
+    await waitForStartedRequests(server);
     expect(server.requests).toHaveLength(1);
   });
 });

@@ -3,13 +3,12 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { runBulkOperation } from '../../src/store/linkBulkThunks';
 import { queryChanged } from '../../src/store/linksSlice';
 import { deleteLink } from '../../src/store/linkWriteThunks';
-import { connectServer } from '../support/createTestStore';
+import { connectServer, createConnectedStore } from '../support/createTestStore';
 import { LIST_REQUEST, pullToRefresh, waitForListResponse } from '../support/linkList';
 import { renderApp } from '../support/renderApp';
 import { setUpFakeServer } from '../support/setUpFakeServer';
 import { pressAndWaitForResult, renderShareSheet } from '../support/shareSheet';
 import { openTab } from '../support/statsScreen';
-import { createWidgetStore } from '../support/widgets';
 
 const server = setUpFakeServer();
 const otherServer = setUpFakeServer();
@@ -17,18 +16,12 @@ const LINK = { domain: null, shortCode: 'spring-sale' };
 
 beforeEach(() => void server.addLink({ ...LINK, title: 'Spring sale', visitCount: 5 }));
 
-async function createConnectedWidgetStore() {
-  const app = await createWidgetStore();
-  await connectServer(app, server);
-  return app;
-}
-
 async function waitForWidgetTotal({ services }, expectedTotal) {
   await waitFor(() => expect(services.sharedStorage.getWidgetSnapshot()?.total).toBe(expectedTotal));
 }
 
 async function renderAppWithSnapshot() {
-  const app = await renderApp(await createConnectedWidgetStore());
+  const app = await renderApp(await createConnectedStore(server));
   await waitForWidgetTotal(app, 5);
   server.clearRequests();
   return app;
@@ -40,7 +33,7 @@ function countRefreshes({ actions }) {
 }
 
 it('refreshes at launch, after the first page of the list has arrived', async () => {
-  const app = await createConnectedWidgetStore();
+  const app = await createConnectedStore(server);
   const releaseList = server.holdRequests(LIST_REQUEST);
   await renderApp(app);
   await waitFor(() => expect(server.requests.map(({ path }) => path)).toContain(LIST_REQUEST.path));
@@ -73,7 +66,7 @@ it('refreshes after a change of server', async () => {
 });
 
 it('refreshes once after a create in the share sheet', async () => {
-  const app = await createConnectedWidgetStore();
+  const app = await createConnectedStore(server);
   renderShareSheet(app);
 
   await pressAndWaitForResult('Shorten');
@@ -92,7 +85,7 @@ it('refreshes after a delete', async () => {
 
 it('refreshes once after a bulk delete of 100 links', async () => {
   const links = server.addLinks(100, () => ({ visitCount: 1 }));
-  const app = await createConnectedWidgetStore();
+  const app = await createConnectedStore(server);
   const options = { signal: new AbortController().signal, onProgress: () => {} };
 
   await app.store.dispatch(runBulkOperation({ kind: 'delete' }, links, options));

@@ -1,4 +1,3 @@
-import type { Middleware } from '@reduxjs/toolkit';
 import { waitFor } from '@testing-library/react-native';
 
 import {
@@ -26,17 +25,13 @@ export interface ConnectionOptions {
 }
 
 /** Resolves when startup has finished or failed. */
-export async function createTestStore(
-  services = createFakeDeviceServices(),
-  extraMiddleware: Middleware[] = [],
-): Promise<TestApp> {
+export async function createTestStore(services = createFakeDeviceServices()): Promise<TestApp> {
   const actions: unknown[] = [];
   const store = createAppStore(services, [
     () => next => action => {
       actions.push(action);
       return next(action);
     },
-    ...extraMiddleware,
   ]);
   await waitFor(() => expect(selectStartupStatus(store.getState())).not.toBe('loading'), { interval: 1 });
   return { services, store, actions };

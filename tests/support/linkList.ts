@@ -1,13 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeShlinkServer } from '../../dev/server/startFakeShlinkServer';
+import { TOP_LINK_COUNT } from '../../src/constants/statistics';
 import type { TestApp } from './createTestStore';
 import { renderConnectedApp } from './renderApp';
+import { waitForFirstWidgetRefresh } from './widgets';
 
 export const LIST_REQUEST = { method: 'GET', path: '/short-urls' };
 export const OFFLINE_NOTICE = 'Offline – showing saved copy';
 
-/** Resolves when the first page is shown, the saved copy is filled and the server's domains are known. */
+/** Resolves when the first page is shown, and the saved copy, the domains and the widget's data have loaded. */
 export async function renderLinkList(
   server: FakeShlinkServer,
   options?: Parameters<typeof renderConnectedApp>[1],
@@ -18,6 +20,7 @@ export async function renderLinkList(
     expect(links.lastSyncedAt).not.toBeNull();
     expect(servers.profiles[0].domains).not.toEqual([]);
   });
+  await waitForFirstWidgetRefresh(app.store);
   await act(async () => {});
   server.clearRequests();
   return app;
@@ -82,9 +85,13 @@ export async function toggleTag(tag: string) {
   fireEvent.press(await screen.findByRole('checkbox', { name: tag }));
 }
 
+/** Omits the request for the top links, which the widget refresh sends to the same path. */
 export function getListRequests(server: FakeShlinkServer) {
   return server.requests.filter(
-    ({ method, path }) => method === LIST_REQUEST.method && path === LIST_REQUEST.path,
+    ({ method, path, query }) =>
+      method === LIST_REQUEST.method &&
+      path === LIST_REQUEST.path &&
+      query.itemsPerPage !== String(TOP_LINK_COUNT),
   );
 }
 

@@ -1,10 +1,12 @@
-import { createFakeDeviceServices } from '../../dev/fakes/createFakeDeviceServices';
-import { createWidgetRefreshMiddleware } from '../../src/store/widgets/createWidgetRefreshMiddleware';
-import { createTestStore, type TestApp } from './createTestStore';
+import { waitFor } from '@testing-library/react-native';
 
-/** The store as index.js creates it. Other tests omit the middleware, whose requests would enter their logs. */
-export function createWidgetStore(services = createFakeDeviceServices()): Promise<TestApp> {
-  return createTestStore(services, [createWidgetRefreshMiddleware()]);
+import type { AppStore } from '../../src/store/createAppStore';
+import { selectWidgetSnapshot } from '../../src/store/widgets/sharedDocumentSelectors';
+import type { TestApp } from './createTestStore';
+
+/** The first page of the list starts this refresh. Waiting for it keeps its requests out of a later step. */
+export async function waitForFirstWidgetRefresh(store: AppStore) {
+  await waitFor(() => expect(selectWidgetSnapshot(store.getState())).not.toBeNull(), { interval: 5 });
 }
 
 export function flushSharedDocuments({ store }: TestApp): Promise<void> {

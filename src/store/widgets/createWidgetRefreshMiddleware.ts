@@ -2,7 +2,7 @@ import { createListenerMiddleware, isAnyOf, type Middleware } from '@reduxjs/too
 
 import { bulkOperationFinished, bulkOperationStarted, totalsRequested } from '../activityActions';
 import { createConfirmed, linkRemoved, linkSaved, listLoaded } from '../linksSlice';
-import { selectActiveServerId } from '../serversSlice';
+import { selectActiveServerId, selectIsDisconnected } from '../serversSlice';
 import { selectSyncCount } from '../sessionSlice';
 import type { AppDispatch, RootState } from '../types';
 import { refreshWidgetSnapshot } from './widgetThunks';
@@ -38,6 +38,10 @@ export function createWidgetRefreshMiddleware(): Middleware {
       // A read repeats after every write, so one that ran during a bulk operation would repeat for each link.
       listener.cancelActiveListeners();
       if (isBulkOperationRunning) {
+        return;
+      }
+      // A bulk operation also finishes when the connection is lost. The next sync then refreshes.
+      if (selectIsDisconnected(listener.getState())) {
         return;
       }
       // `linkSaved` follows, and also stands for edits. A read that started before it would repeat.
