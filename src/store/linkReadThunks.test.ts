@@ -186,12 +186,9 @@ describe('search', () => {
     server.addLinks(300, () => ({ longUrl: 'https://blog.test/50-percent-off' }));
   });
 
-  it.each(['example', 'https://s.example.com/sale', 's.example.com/sale', '50%_off'])(
-    'finds only the matching link for %s',
-    async searchTerm => {
-      expect(getVisibleCodes(await loadFirstPage({ searchTerm }))).toEqual(['sale']);
-    },
-  );
+  it.each(['example', '50%_off'])('finds only the matching link for %s', async searchTerm => {
+    expect(getVisibleCodes(await loadFirstPage({ searchTerm }))).toEqual(['sale']);
+  });
 
   it.each([
     ['has several domains', () => server.addDomain('b.test')],

@@ -46,10 +46,15 @@ describe('the saved copy', () => {
     expect(getRow('Link 24').props.accessibilityActions.map(({ name }) => name)).not.toContain('delete');
   });
 
-  it('can be searched', async () => {
+  it.each([
+    'ARCHIVE',
+    's.example.com/archive',
+    'https://s.example.com/archive/',
+    'https://s.example.com/archive?utm_source=mail',
+  ])('can be searched for %s', async text => {
     await launchOffline();
 
-    typeSearchText('ARCHIVE');
+    typeSearchText(text);
 
     await waitForListedCodes(['archive']);
   });

@@ -1,7 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { DEFAULT_LINK_QUERY } from '../../src/constants/defaultLinkQuery';
+import { selectVisibleLinks } from '../../src/store/linkSelectors';
 import { queryChanged } from '../../src/store/linksSlice';
+import { updateLink } from '../../src/store/linkWriteThunks';
 import {
   getListedCodes,
   getListRequests,
@@ -62,7 +64,7 @@ describe('search', () => {
     await waitFor(() => expect(getListRequests(server)).toMatchObject([{ query: { searchTerm: 'sal' } }]));
   });
 
-  it.each(['example', 'https://s.example.com/sale', ' sale\u200B '])(
+  it.each(['example', 'https://s.example.com/sale', 's.example.com/sale', ' sale\u200B '])(
     'finds only the matching link for %j',
     async text => {
       const app = await renderLinkList(server);
@@ -72,6 +74,24 @@ describe('search', () => {
       expect(getListedCodes()).toEqual(['sale']);
     },
   );
+
+  it('keeps a pasted short URL in the field', async () => {
+    const app = await renderLinkList(server);
+
+    await searchLinks(app, 'https://s.example.com/sale');
+
+    expect(screen.getByLabelText('Search links')).toHaveDisplayValue('https://s.example.com/sale');
+  });
+
+  it('keeps a link that was found by its short URL after an edit', async () => {
+    const app = await renderLinkList(server);
+    await searchLinks(app, 'https://s.example.com/sale?utm_source=mail');
+    const [link] = selectVisibleLinks(app.store.getState());
+
+    await act(() => app.store.dispatch(updateLink(link, { title: 'Summer sale' })));
+
+    expect(screen.getByText('Summer sale')).toBeOnTheScreen();
+  });
 
   it('keeps a trailing space in the field', async () => {
     const app = await renderLinkList(server);

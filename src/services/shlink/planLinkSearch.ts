@@ -2,7 +2,6 @@ import { LINK_PAGE_SIZE } from '../../constants/limits';
 import type { LinkQuery } from '../../types/links';
 import type { ServerProfile } from '../../types/servers';
 import { hasServerFeature } from '../../utils/servers/serverFeatures';
-import { parseShortUrl } from '../../utils/urls/parseShortUrl';
 
 /** Most rows of a locally filtered page are dropped, so it is larger. */
 const LOCALLY_FILTERED_PAGE_SIZE = 250;
@@ -18,10 +17,8 @@ export interface LinkSearch {
 }
 
 /** Translates the user's query into one for which Shlink returns what the user means. */
-export function planLinkSearch(userQuery: LinkQuery, server: ServerProfile): LinkSearch {
-  // Shlink does not search the assembled short URL.
-  const searchTerm = parseShortUrl(userQuery.searchTerm, server)?.shortCode ?? userQuery.searchTerm;
-  const query = { ...userQuery, searchTerm };
+export function planLinkSearch(query: LinkQuery, server: ServerProfile): LinkSearch {
+  const { searchTerm } = query;
   const hasWildcard = LIKE_WILDCARD_PATTERN.test(searchTerm);
 
   // Without a domain parameter, a substring of the default domain matches all of that domain's links.

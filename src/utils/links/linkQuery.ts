@@ -12,13 +12,10 @@ export function isQueryFiltered(query: LinkQuery): boolean {
   );
 }
 
-/** Searches the fields that Shlink searches, without case. A term with a slash can also match the short URL. */
+/** Searches the fields that Shlink searches, without case. */
 export function matchesSearchTerm(link: ShortLink, searchTerm: string): boolean {
   const term = searchTerm.toLowerCase();
   const fields = [link.shortCode, link.title, link.longUrl, link.domain, ...link.tags];
-  if (term.includes('/')) {
-    fields.push(link.shortUrl);
-  }
   return fields.some(field => field?.toLowerCase().includes(term));
 }
 
