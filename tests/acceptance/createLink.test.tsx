@@ -167,12 +167,28 @@ describe('the create form', () => {
 });
 
 describe('the domain of a new link', () => {
+  const serverWithBasePath = setUpFakeServer({ basePath: '/shlink' });
+
   it('is not offered as a choice on a server with one domain', async () => {
     await openCreateForm(server);
 
     expect(await screen.findByText('s.example.com/')).toBeOnTheScreen();
     expect(screen.queryByLabelText(/^Domain/)).not.toBeOnTheScreen();
   });
+
+  it.each([
+    ['one domain', [], 's.example.com/shlink/'],
+    ['several domains', ['b.example'], 's.example.com/shlink'],
+  ])(
+    'is followed by the base path on a server with %s',
+    async (_description, otherDomains, expectedPrefix) => {
+      otherDomains.forEach(domain => serverWithBasePath.addDomain(domain));
+
+      await openCreateForm(serverWithBasePath);
+
+      expect(await screen.findByText(expectedPrefix)).toBeOnTheScreen();
+    },
+  );
 
   it('is the one that the user picks', async () => {
     server.addDomain('b.example');

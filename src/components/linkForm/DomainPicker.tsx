@@ -6,6 +6,7 @@ import { useAppSelector } from '../../hooks/useAppStore';
 import { selectActiveServer } from '../../store/serversSlice';
 import { metrics } from '../../styles/metrics';
 import { spacingScale } from '../../styles/spacingScale';
+import { getBasePath } from '../../utils/urls/urlDisplay';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { OptionSheet } from '../ui/OptionSheet';
@@ -21,11 +22,13 @@ interface DomainPickerProps {
 /** The prefix of the slug field. It is plain text unless the server has a domain to change to. */
 export function DomainPicker({ value, onChange }: DomainPickerProps): React.JSX.Element {
   const { t } = useTranslation();
-  const domains = useAppSelector(state => selectActiveServer(state)?.domains) ?? [];
+  const server = useAppSelector(selectActiveServer);
+  const domains = server?.domains ?? [];
   const [isOpen, setIsOpen] = useState(false);
   // A key that is limited to one domain lists only that domain, and the server creates every link there.
   const defaultDomain = domains.find(domain => domain.isDefault) ?? domains[0];
   const selectedAuthority = value ?? defaultDomain?.authority ?? '';
+  const prefix = selectedAuthority + getBasePath(server?.baseUrl ?? '');
 
   function openSheet(): void {
     Keyboard.dismiss();
@@ -38,7 +41,7 @@ export function DomainPicker({ value, onChange }: DomainPickerProps): React.JSX.
   }
 
   if (domains.every(domain => domain.authority === selectedAuthority)) {
-    return <SlugPrefix text={`${selectedAuthority}/`} />;
+    return <SlugPrefix text={`${prefix}/`} />;
   }
   return (
     <>
@@ -48,7 +51,7 @@ export function DomainPicker({ value, onChange }: DomainPickerProps): React.JSX.
         style={styles.button}
       >
         <AppText color="accent" numberOfLines={1} ellipsizeMode="middle" style={styles.authority}>
-          {selectedAuthority}
+          {prefix}
         </AppText>
         <Icon name="chevron-down" size={14} color="accent" />
       </PressableOpacity>

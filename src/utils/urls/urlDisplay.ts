@@ -19,6 +19,11 @@ export function stripUrlScheme(url: string): string {
   return url.replace(/^https?:\/\//i, '').replace(/^([^/?#]+)\/$/, '$1');
 }
 
+/** Returns the path of a server's `baseUrl`, such as `/shlink`, or `''` if it has none. */
+export function getBasePath(baseUrl: string): string {
+  return stripUrlScheme(baseUrl).replace(/^[^/]+/, '');
+}
+
 export function splitShortUrl({
   shortUrl,
   shortCode,
