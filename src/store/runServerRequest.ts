@@ -29,7 +29,7 @@ export function runServerRequest<Value>(
 ): AppThunk<Promise<Result<Value>>> {
   return async (dispatch, getState, { connection }) => {
     if (!selectIsNetworkConnected(getState())) {
-      return { ok: false, error: { kind: 'unreachable', cause: 'network' } };
+      return { ok: false, error: { kind: 'unreachable', cause: 'offline' } };
     }
     const record = connection.recordRequest();
     const result = await dispatch(sendToActiveServer(request, signal));

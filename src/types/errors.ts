@@ -2,8 +2,8 @@
 export type ShlinkError =
   /** The caller aborted the request, or the active server changed. Never shown. */
   | { kind: 'cancelled' }
-  /** No response. After a `timeout` or a `network` failure, a write may still have been committed. */
-  | { kind: 'unreachable'; cause: 'timeout' | 'network' }
+  /** No response. A write may still have been committed, unless the phone was `offline` and sent nothing. */
+  | { kind: 'unreachable'; cause: 'timeout' | 'network' | 'offline' }
   | { kind: 'keyRejected' }
   /** The keychain has no readable item for the server. */
   | { kind: 'credentialsMissing' }

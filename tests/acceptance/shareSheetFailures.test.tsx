@@ -66,7 +66,7 @@ it('succeeds on Retry when the network has returned', async () => {
   const { services } = await renderConnectedShareSheet(server);
   act(() => services.connectivity.setConnected(false));
   fireEvent.press(screen.getByText('Shorten'));
-  await screen.findByText(/^Can.t reach the server/);
+  await screen.findByText(/^This phone is offline/);
   act(() => services.connectivity.setConnected(true));
 
   await pressAndWaitForResult('Retry');
@@ -82,4 +82,12 @@ it('refers to the app when the keychain has no key', async () => {
   fireEvent.press(screen.getByText('Shorten'));
 
   expect(await screen.findByText(/no API key for the server\. Open the app/)).toBeOnTheScreen();
+});
+
+it('says that the phone is offline instead of blaming the server address', async () => {
+  await renderConnectedShareSheet(server, { isConnected: false });
+
+  fireEvent.press(await screen.findByText('Shorten'));
+
+  expect(await screen.findByText(/^This phone is offline/)).toBeOnTheScreen();
 });

@@ -51,7 +51,9 @@ export function describeSaveError(
     case 'keyRejected':
       return { field: 'apiKey', message: getErrorMessage(t, error) };
     case 'unreachable': {
-      if (!isNetworkConnected) return { field: 'root', message: t('servers.errors.connection.offline') };
+      if (!isNetworkConnected || error.cause === 'offline') {
+        return { field: 'root', message: t('errors.offline') };
+      }
       // A phone reports an untrusted certificate like any other network failure.
       const cause = error.cause === 'network' && isPlainHttp ? 'networkPlainHttp' : error.cause;
       return { field: 'baseUrl', message: t(`servers.errors.connection.${cause}`) };
