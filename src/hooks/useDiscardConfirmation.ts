@@ -4,8 +4,8 @@ import { useDiscardDialog } from './useDiscardDialog';
 import { useRootNavigation } from './useRootNavigation';
 
 /** While `hasChanges` is true, asks before a button, a gesture or a deep link removes the screen. */
-export function useDiscardConfirmation(hasChanges: boolean): void {
-  const confirmDiscard = useDiscardDialog();
+export function useDiscardConfirmation(hasChanges: boolean, { isSaving = false } = {}): void {
+  const confirmDiscard = useDiscardDialog({ isSaving });
   const navigation = useRootNavigation();
 
   usePreventRemove(hasChanges, ({ data }) => {

@@ -2,17 +2,21 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeviceServices } from '../contexts/DeviceServicesContext';
 
-/** Returns a function that asks whether to discard unsaved input and resolves to the answer. */
-export function useDiscardDialog(): () => Promise<boolean> {
+/**
+ * Returns a function that asks whether to discard unsaved input and resolves to the answer. A write that was
+ * sent cannot be discarded, so while `isSaving` it asks whether to leave without its result.
+ */
+export function useDiscardDialog({ isSaving = false } = {}): () => Promise<boolean> {
   const { t } = useTranslation();
   const { dialogs } = useDeviceServices();
+  const dialogKey = isSaving ? 'linkForm.leaveWhileSaving' : 'linkForm.discard';
 
   return () =>
     dialogs.requestConfirmation({
-      title: t('linkForm.discard.title'),
-      message: t('linkForm.discard.message'),
-      confirmLabel: t('linkForm.discard.confirm'),
-      cancelLabel: t('linkForm.discard.cancel'),
+      title: t(`${dialogKey}.title`),
+      message: t(`${dialogKey}.message`),
+      confirmLabel: t(`${dialogKey}.confirm`),
+      cancelLabel: t(`${dialogKey}.cancel`),
       isDestructive: true,
     });
 }

@@ -28,7 +28,9 @@ export function RedirectRuleFormScreen({
   const parsedDraft = parseRuleDraft(draft, savedRule);
   const errors = isSubmitted && !parsedDraft.ok ? parsedDraft.error : null;
 
-  useDiscardConfirmation(status !== 'saved' && !isSameRule(draft, savedRule ?? EMPTY_RULE));
+  useDiscardConfirmation(status !== 'saved' && !isSameRule(draft, savedRule ?? EMPTY_RULE), {
+    isSaving: status === 'saving',
+  });
   useEffect(() => {
     if (status === 'saved') {
       navigation.goBack();

@@ -57,6 +57,18 @@ describe('leaving the create form', () => {
     expect(getWriteBodies(server)).toEqual([]);
   });
 
+  it('says that a running save continues', async () => {
+    const app = await openCreateForm(server);
+    server.holdRequests({ method: 'POST' });
+    fillFields({ 'Long URL': LONG_URL });
+    pressSave();
+    await waitFor(() => expect(getWriteBodies(server)).toHaveLength(1));
+
+    fireEvent.press(screen.getByText('Cancel'));
+
+    expect(await answerDialog(app, false)).toMatchObject({ title: 'Leave while saving?' });
+  });
+
   it('confirms a link that is saved afterwards without opening it', async () => {
     const app = await openCreateForm(server);
     const releaseResponse = server.holdRequests({ method: 'POST' });

@@ -197,6 +197,17 @@ describe('editing a rule', () => {
     expect(await answerDialog(app, false)).toMatchObject({ title: 'Discard changes?' });
   });
 
+  it('says that a running save continues if the user leaves', async () => {
+    const app = await editGermanRule([GERMAN_RULE]);
+    server.holdRequests({ method: 'POST' });
+    pressSave();
+    await waitFor(() => expect(listWriteRequests(server)).toHaveLength(1));
+
+    await pressText('Cancel');
+
+    expect(await answerDialog(app, false)).toMatchObject({ title: 'Leave while saving?' });
+  });
+
   it.each([
     ['another rule was added', [FIREFOX_RULE, GERMAN_RULE], [FIREFOX_RULE]],
     [

@@ -43,7 +43,7 @@ export function LinkForm({ initialValues, savedLink, saveLink, onSaved }: LinkFo
   });
   const { control, formState, setFocus } = form;
 
-  useDiscardConfirmation(formState.isDirty && submittedLink === null);
+  useDiscardConfirmation(formState.isDirty && submittedLink === null, { isSaving: formState.isSubmitting });
   const notifySaved = useEffectEvent(onSaved);
   useEffect(() => {
     if (submittedLink) notifySaved(submittedLink);
