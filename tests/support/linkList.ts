@@ -95,7 +95,7 @@ export function getListRequests(server: FakeShlinkServer) {
   );
 }
 
-/** Presses Retry. The notice for a rejected key leads to Settings instead, so there the user pulls the list. */
+/** Presses Retry. The notice for a rejected key or a redirect leads to Settings instead, so there the user pulls the list. */
 export function retryListRequest() {
   const retryButton = screen.queryByText('Retry');
   if (retryButton) {

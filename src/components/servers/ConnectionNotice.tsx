@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { getErrorMessage } from '../../localization/getErrorMessage';
 import { selectActiveServer, selectIsOffline } from '../../store/serversSlice';
-import { syncRequested } from '../../store/sessionSlice';
 import type { ShlinkError } from '../../types/errors';
 import { NoticeBar } from '../ui/NoticeBar';
 import { StorageWriteNotice } from './StorageWriteNotice';
+import { useRecoveryActions } from './useRecoveryActions';
 
 interface ConnectionNoticeProps {
   /** The failure of the screen's own request, shown unless the server's status explains it. */
@@ -19,11 +18,9 @@ interface ConnectionNoticeProps {
 /** The bar above content that may be out of date. It renders nothing while all is well. */
 export function ConnectionNotice({ error, offlineMessage }: ConnectionNoticeProps): React.JSX.Element {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const navigation = useRootNavigation();
   const isOffline = useAppSelector(selectIsOffline);
   const isUnauthorized = useAppSelector(state => selectActiveServer(state)?.status === 'unauthorized');
-  const retryAction = { label: t('common.retry'), onPress: () => void dispatch(syncRequested()) };
+  const { retryAction, settingsAction } = useRecoveryActions();
 
   if (isOffline) {
     return (
@@ -40,10 +37,7 @@ export function ConnectionNotice({ error, offlineMessage }: ConnectionNoticeProp
         tone="danger"
         icon="key-outline"
         message={getErrorMessage(t, error ?? { kind: 'keyRejected' })}
-        action={{
-          label: t('app.openSettings'),
-          onPress: () => navigation.popTo('MainTabs', { screen: 'Settings' }),
-        }}
+        action={settingsAction}
       />
     );
   }
@@ -53,7 +47,7 @@ export function ConnectionNotice({ error, offlineMessage }: ConnectionNoticeProp
         tone="danger"
         icon="alert-circle-outline"
         message={getErrorMessage(t, error)}
-        action={retryAction}
+        action={error.kind === 'redirected' ? settingsAction : retryAction}
       />
     );
   }

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAppDispatch, useAppSelector } from '../../hooks/useAppStore';
-import { useRootNavigation } from '../../hooks/useRootNavigation';
+import { useAppSelector } from '../../hooks/useAppStore';
 import { getErrorMessage } from '../../localization/getErrorMessage';
 import { selectActiveServer } from '../../store/serversSlice';
-import { syncRequested } from '../../store/sessionSlice';
 import type { ShlinkError } from '../../types/errors';
 import { ScreenState } from '../ui/ScreenState';
+import { useRecoveryActions } from './useRecoveryActions';
 
 interface RequestErrorStateProps {
   error: ShlinkError;
@@ -15,10 +14,8 @@ interface RequestErrorStateProps {
 /** Fills a screen whose request failed and that has no saved copy to show. */
 export function RequestErrorState({ error }: RequestErrorStateProps): React.JSX.Element {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
-  const navigation = useRootNavigation();
   const serverName = useAppSelector(state => selectActiveServer(state)?.name);
-  const retryAction = { label: t('common.retry'), onPress: () => void dispatch(syncRequested()) };
+  const { retryAction, settingsAction } = useRecoveryActions();
 
   if (error.kind === 'keyRejected' || error.kind === 'credentialsMissing') {
     return (
@@ -27,10 +24,7 @@ export function RequestErrorState({ error }: RequestErrorStateProps): React.JSX.
         icon="key-outline"
         title={t(`app.${error.kind}.title`)}
         message={t(`app.${error.kind}.message`, { serverName })}
-        action={{
-          label: t('app.openSettings'),
-          onPress: () => navigation.popTo('MainTabs', { screen: 'Settings' }),
-        }}
+        action={settingsAction}
         secondaryAction={retryAction}
       />
     );
@@ -53,6 +47,7 @@ export function RequestErrorState({ error }: RequestErrorStateProps): React.JSX.
       title={t('app.loadFailedTitle')}
       message={getErrorMessage(t, error)}
       action={retryAction}
+      secondaryAction={error.kind === 'redirected' ? settingsAction : undefined}
     />
   );
 }
