@@ -27,6 +27,14 @@ describe.each([
     expect(screen.getByLabelText(label)).toHaveProp(Platform.select({ ios: 'value', android: 'on' }), true);
   });
 
+  it('is toggled by a press on its label', async () => {
+    const { store } = await renderSettings();
+
+    fireEvent.press(screen.getByText(label));
+
+    expect(selectSettings(store.getState())[settingName]).toBe(false);
+  });
+
   it('passes its label to the native control', async () => {
     await renderSettings();
 

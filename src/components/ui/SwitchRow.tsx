@@ -1,4 +1,4 @@
-import { Switch, View } from 'react-native';
+import { Pressable, Switch, View } from 'react-native';
 
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { palettes } from '../../styles/palette';
@@ -13,23 +13,31 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
   const { palette } = useAppearance();
 
   return (
-    <GroupRow
-      {...rowProps}
-      trailing={
-        // The wrapper centers the switch, which aligns itself to the top of a row on iOS.
-        <View>
-          <Switch
-            // Unlike View, Switch does not map `aria-label` to this property on a phone.
-            accessibilityLabel={rowProps.label}
-            value={value}
-            onValueChange={onValueChange}
-            disabled={rowProps.isDisabled}
-            trackColor={{ false: palette.neutral, true: palette.accent }}
-            thumbColor={palettes.light.background}
-            ios_backgroundColor={palette.neutral}
-          />
-        </View>
-      }
-    />
+    // The switch alone is the control for a screen reader or a keyboard. A finger can press the whole row.
+    <Pressable
+      accessible={false}
+      tabIndex={-1}
+      disabled={rowProps.isDisabled}
+      onPress={() => onValueChange(!value)}
+    >
+      <GroupRow
+        {...rowProps}
+        trailing={
+          // The wrapper centers the switch, which aligns itself to the top of a row on iOS.
+          <View>
+            <Switch
+              // Unlike View, Switch does not map `aria-label` to this property on a phone.
+              accessibilityLabel={rowProps.label}
+              value={value}
+              onValueChange={onValueChange}
+              disabled={rowProps.isDisabled}
+              trackColor={{ false: palette.neutral, true: palette.accent }}
+              thumbColor={palettes.light.background}
+              ios_backgroundColor={palette.neutral}
+            />
+          </View>
+        }
+      />
+    </Pressable>
   );
 }
