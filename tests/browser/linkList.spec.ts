@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 import { test } from './support/fixtures';
 import { confirmDeletion } from './support/pageActions';
-import { swipeElement } from './support/swipeElement';
+import { swipeElement, touchElement } from './support/touchGestures';
 
 const SWIPE_LEFT = { deltaX: -140 };
 
@@ -63,6 +63,18 @@ test('a long press starts a selection without opening the link', async ({ page, 
 
   await page.getByText('Link 1').click({ delay: 900 });
   await page.getByText('Link 2').click();
+
+  await expect(page.getByText('2 selected')).toBeVisible();
+});
+
+test('a long touch leaves its row selected after the finger lifts', async ({ page, server, app }) => {
+  server.addLinks(2);
+  await app.launchConnected();
+
+  const liftFinger = await touchElement(page.getByText('Link 1'));
+  await page.getByText('1 selected').waitFor();
+  await liftFinger();
+  await page.getByText('Link 2').tap();
 
   await expect(page.getByText('2 selected')).toBeVisible();
 });

@@ -2,7 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { confirmDeletion, getButton } from '../support/pageActions';
 import type { Scene, SceneContext } from '../support/scene';
-import { swipeElement } from '../support/swipeElement';
+import { swipeElement } from '../support/touchGestures';
 
 const FIRST_TITLE = 'Spring sale landing page';
 const SECOND_TITLE = 'Beta invite for early testers';

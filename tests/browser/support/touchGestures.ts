@@ -2,8 +2,11 @@ import type { Locator } from '@playwright/test';
 
 const STEP_COUNT = 12;
 
-/** Drags one finger horizontally from the element's center. Playwright's own touchscreen can only tap. */
-export async function swipeElement(locator: Locator, { deltaX }: { deltaX: number }) {
+/**
+ * Puts one finger on the element's center, and drags it horizontally by `deltaX`. The returned function
+ * lifts the finger. Playwright's own touchscreen can only tap.
+ */
+export async function touchElement(locator: Locator, deltaX = 0) {
   await locator.scrollIntoViewIfNeeded();
   const box = await locator.boundingBox();
   if (!box) throw new Error(`${locator.toString()} is not visible`);
@@ -19,6 +22,13 @@ export async function swipeElement(locator: Locator, { deltaX }: { deltaX: numbe
     const touchPoints = getTouchPoints(step / STEP_COUNT);
     await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints });
   }
-  await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-  await session.detach();
+  return async () => {
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+    await session.detach();
+  };
+}
+
+export async function swipeElement(locator: Locator, { deltaX }: { deltaX: number }) {
+  const liftFinger = await touchElement(locator, deltaX);
+  await liftFinger();
 }
