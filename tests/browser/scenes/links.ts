@@ -106,6 +106,23 @@ export const linkScenes: Scene[] = [
     },
   },
   {
+    name: 'links-redirected',
+    prepare: async context => {
+      await showSampleLinks(context);
+      context.server.failRequests({ mode: 'redirect' });
+      await context.app.emitForeground();
+      await expect(getButton(context.page, 'Open Settings')).toBeVisible();
+    },
+  },
+  {
+    name: 'links-redirected-first-load',
+    prepare: async ({ page, server, app }) => {
+      server.failRequests({ ...LIST_REQUEST, query: { itemsPerPage: '20' }, mode: 'redirect' });
+      await app.launchConnected();
+      await expect(getButton(page, 'Open Settings')).toBeVisible();
+    },
+  },
+  {
     name: 'links-error',
     prepare: async ({ page, server, app }) => {
       server.failRequests({ ...LIST_REQUEST, query: { itemsPerPage: '20' }, status: 500 });
