@@ -2,6 +2,7 @@ import { URL } from 'react-native-url-polyfill';
 
 import type { LinkIdentifier } from '../../types/links';
 import type { ServerProfile } from '../../types/servers';
+import { getBasePath } from './urlDisplay';
 
 type ServerAddress = Pick<ServerProfile, 'baseUrl' | 'domains'>;
 
@@ -15,10 +16,9 @@ export function parseShortUrl(text: string, server: ServerAddress): LinkIdentifi
     return null;
   }
   const { host, pathname } = new URL(absoluteUrl);
-  const baseUrl = new URL(server.baseUrl);
   const domain = server.domains.find(({ authority }) => authority.toLowerCase() === host);
-  const pathPrefix = `${baseUrl.pathname.replace(/\/$/, '')}/`;
-  if ((!domain && host !== baseUrl.host) || !pathname.startsWith(pathPrefix)) {
+  const pathPrefix = `${getBasePath(server.baseUrl)}/`;
+  if ((!domain && host !== new URL(server.baseUrl).host) || !pathname.startsWith(pathPrefix)) {
     return null;
   }
   const shortCode = decodePath(pathname.slice(pathPrefix.length).replace(/\/$/, ''));
