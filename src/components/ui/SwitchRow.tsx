@@ -1,10 +1,11 @@
-import { Pressable, Switch, View } from 'react-native';
+import { Switch, View } from 'react-native';
 
 import { useAppearance } from '../../contexts/AppearanceContext';
 import { palettes } from '../../styles/palette';
 import { GroupRow, type GroupRowProps } from './GroupRow';
+import { PressableOpacity } from './PressableOpacity';
 
-interface SwitchRowProps extends Pick<GroupRowProps, 'label' | 'icon' | 'caption' | 'isDisabled'> {
+interface SwitchRowProps extends Pick<GroupRowProps, 'label' | 'icon' | 'caption'> {
   value: boolean;
   onValueChange: (value: boolean) => void;
 }
@@ -14,12 +15,7 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
 
   return (
     // The switch alone is the control for a screen reader or a keyboard. A finger can press the whole row.
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      disabled={rowProps.isDisabled}
-      onPress={() => onValueChange(!value)}
-    >
+    <PressableOpacity role={undefined} accessible={false} tabIndex={-1} onPress={() => onValueChange(!value)}>
       <GroupRow
         {...rowProps}
         trailing={
@@ -30,7 +26,6 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
               accessibilityLabel={rowProps.label}
               value={value}
               onValueChange={onValueChange}
-              disabled={rowProps.isDisabled}
               trackColor={{ false: palette.neutral, true: palette.accent }}
               thumbColor={palettes.light.background}
               ios_backgroundColor={palette.neutral}
@@ -38,6 +33,6 @@ export function SwitchRow({ value, onValueChange, ...rowProps }: SwitchRowProps)
           </View>
         }
       />
-    </Pressable>
+    </PressableOpacity>
   );
 }
