@@ -1,9 +1,11 @@
 import { createConnectedStore } from '../../tests/support/createTestStore';
 import { setUpFakeServer } from '../../tests/support/setUpFakeServer';
+import { waitForFirstWidgetRefresh } from '../../tests/support/widgets';
 import { loadLinkList } from './linkReadThunks';
 import { selectVisibleLinks } from './linkSelectors';
 import { queryChanged } from './linksSlice';
 import { createLink, deleteLink, updateLink } from './linkWriteThunks';
+import { networkChanged } from './sessionSlice';
 
 const server = setUpFakeServer();
 const { signal } = new AbortController();
@@ -13,6 +15,7 @@ async function createLoadedStore(query = {}) {
   const { store } = await createConnectedStore(server);
   store.dispatch(queryChanged(query));
   await store.dispatch(loadLinkList(signal));
+  await waitForFirstWidgetRefresh(store);
   return store;
 }
 
@@ -30,6 +33,18 @@ describe('retrying a create', () => {
 
     expect(server.listLinks()).toHaveLength(1);
     expect(result).toMatchObject({ value: { shortCode: server.listLinks()[0].shortCode } });
+  });
+
+  it('adopts no link if the first attempt was made offline and sent nothing', async () => {
+    const store = await createLoadedStore();
+    store.dispatch(networkChanged(false));
+    await store.dispatch(createLink({ longUrl }));
+    server.addLink({ longUrl });
+    store.dispatch(networkChanged(true));
+
+    await store.dispatch(createLink({ longUrl }));
+
+    expect(server.listLinks()).toHaveLength(2);
   });
 
   it('applies fields edited since the first attempt to the committed link', async () => {
