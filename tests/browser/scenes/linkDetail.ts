@@ -93,6 +93,16 @@ export const linkDetailScenes: Scene[] = [
     },
   },
   {
+    name: 'detail-offline-uncached',
+    prepare: async ({ page, app }) => {
+      await app.launchConnected();
+      await expect(page.getByText('No short links yet')).toBeVisible();
+      await app.setOffline(true);
+      await app.openDeepLink('app://links/abc12');
+      await expect(page.getByText(/^This phone is offline/)).toBeVisible();
+    },
+  },
+  {
     name: 'detail-not-found',
     prepare: async ({ page, app }) => {
       await app.launchConnected({ deepLink: 'app://links/abc12' });

@@ -91,6 +91,17 @@ export const linkFormScenes: Scene[] = [
     },
   },
   {
+    name: 'create-leave-while-saving',
+    prepare: async context => {
+      await fillCreateForm(context);
+      context.server.holdRequests({ method: 'POST' });
+      await getButton(context.page, 'Save').click();
+      await expect(getButton(context.page, 'Save')).toHaveAttribute('aria-busy', 'true');
+      await getButton(context.page, 'Cancel').click();
+      await expect(context.page.getByText('Leave while saving?')).toBeVisible();
+    },
+  },
+  {
     name: 'create-server-error',
     prepare: async context => {
       await fillCreateForm(context);
